@@ -1,0 +1,7 @@
+export class FakeNetwork {
+  isOnline = true;
+
+  async isConnected(): Promise<boolean> {
+    return this.isOnline;
+  }
+}

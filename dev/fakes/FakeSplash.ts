@@ -1,0 +1,7 @@
+export class FakeSplash {
+  isVisible = true;
+
+  async hide(): Promise<void> {
+    this.isVisible = false;
+  }
+}
