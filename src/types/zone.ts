@@ -10,6 +10,13 @@ export const pressureSchema = z.enum([
 ]);
 export type Pressure = z.infer<typeof pressureSchema>;
 
+export const PRESSURE_NAMES: Record<Pressure, string> = {
+  none_slight: 'None to slight',
+  slight_moderate: 'Slight to moderate',
+  moderate_heavy: 'Moderate to heavy',
+  very_heavy: 'Very heavy',
+};
+
 export const speciesKeySchema = z.enum([
   'eastern_sub',
   'dark_se',
@@ -36,7 +43,11 @@ const speciesWindowSchema = z.object({
 });
 export type SpeciesWindow = z.infer<typeof speciesWindowSchema>;
 
+/** Inclusive, with January as 1. A range never crosses the year's end. */
+export type MonthRange = Pick<SpeciesWindow, 'startMonth' | 'endMonth'>;
+
 const zoneSchema = z.object({
+  /** Equal for ZIP codes that share a pressure and windows. */
   id: z.string(),
   name: z.string(),
   pressure: pressureSchema,
