@@ -1,0 +1,74 @@
+import type { MonthRange } from '../../types/zone';
+import type { SpeciesRow } from './speciesRows';
+import { getMonthNumber, type SwarmOutlook } from './swarmWindows';
+
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+export function getMonthName(month: number): string {
+  return MONTH_NAMES[month - 1] ?? '';
+}
+
+/** "March 25" */
+export function formatMonthDay(date: Date): string {
+  return `${getMonthName(getMonthNumber(date))} ${date.getDate()}`;
+}
+
+/** "March 25", or "March 25, 2028" outside the year of `now`. */
+export function formatReminderDate(date: Date, now: Date): string {
+  const year = date.getFullYear();
+  return year === now.getFullYear() ? formatMonthDay(date) : `${formatMonthDay(date)}, ${year}`;
+}
+
+/** "Feb–May, Oct" */
+export function formatMonthRanges(ranges: MonthRange[]): string {
+  return ranges
+    .map(({ startMonth, endMonth }) =>
+      startMonth === endMonth ? [startMonth] : [startMonth, endMonth],
+    )
+    .map((months) => months.map((month) => getMonthName(month).slice(0, 3)).join('–'))
+    .join(', ');
+}
+
+function describeMonthRanges(ranges: MonthRange[]): string {
+  return ranges
+    .map(({ startMonth, endMonth }) =>
+      startMonth === endMonth
+        ? `in ${getMonthName(startMonth)}`
+        : `from ${getMonthName(startMonth)} to ${getMonthName(endMonth)}`,
+    )
+    .join(' and ');
+}
+
+/** What a screen reader says in place of the row's bars. */
+export function describeSpeciesRow(row: SpeciesRow): string {
+  const flight = `${row.commonName} termites fly ${describeMonthRanges(row.ranges)}${row.night ? ', at night' : ''}`;
+  if (!row.isLocal) return `${flight}, but not in your zone.`;
+  if (row.additionalRanges.length === 0) return `${flight}.`;
+  return `${flight}. Also seen here ${describeMonthRanges(row.additionalRanges)}.`;
+}
+
+export function describeOutlook(outlook: SwarmOutlook): string {
+  switch (outlook.status) {
+    case 'none':
+      return 'No set swarm season here';
+    case 'open':
+      return `Open now, through ${getMonthName(outlook.endMonth)}`;
+    case 'upcoming':
+      return outlook.dayCount === 1
+        ? `Opens tomorrow, ${formatMonthDay(outlook.opensAt)}`
+        : `Opens ${formatMonthDay(outlook.opensAt)}, in ${outlook.dayCount} days`;
+  }
+}
