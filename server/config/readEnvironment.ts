@@ -1,0 +1,18 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+const ENV_FILE_PATH = '.env';
+
+export type Environment = Record<string, string | undefined>;
+
+/** The process environment over the optional `.env` of the working directory, without blanks. */
+export function readEnvironment(): Environment {
+  const fileVariables = existsSync(ENV_FILE_PATH)
+    ? parseEnv(readFileSync(ENV_FILE_PATH, 'utf8'))
+    : {};
+  const entries = [...Object.entries(fileVariables), ...Object.entries(process.env)] as [
+    string,
+    string,
+  ][];
+  return Object.fromEntries(entries.filter(([, value]) => value.trim() !== ''));
+}

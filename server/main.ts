@@ -1,0 +1,5 @@
+import { readEnvironment } from './config/readEnvironment';
+import { runServer } from './http/runServer';
+import { startReleaseServer } from './startReleaseServer';
+
+runServer(() => startReleaseServer(readEnvironment(), process.stdout));
