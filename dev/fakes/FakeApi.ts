@@ -12,12 +12,17 @@ const CANCELLED_RESULT = { ok: false, failure: 'cancelled' } as const;
 
 function rejectUnscriptedRequest(routeName: string): (request: unknown) => never {
   return (request) => {
-    throw new Error(`FakeApi.${routeName} has no response for ${JSON.stringify(request)}`);
+    const message = `FakeApi.${routeName} has no response for ${JSON.stringify(request)}`;
+    FakeApi.unscriptedRequests.push(message);
+    throw new Error(message);
   };
 }
 
 /** Like the server, it carries a successful scan or receipt over into `entitlement`. */
 export class FakeApi implements Api {
+  /** Across all instances. The Jest setup fails a test that adds an entry. */
+  static readonly unscriptedRequests: string[] = [];
+
   /** The response of `getEntitlement` when `entitlementRoute` has none scripted. */
   entitlement: Entitlement = DEFAULT_ENTITLEMENT;
 

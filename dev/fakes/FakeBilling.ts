@@ -62,9 +62,7 @@ export class FakeBilling implements Billing {
 
   async getCurrentEntitlement(): Promise<StorePurchase | null> {
     await this.connectToStore();
-    const subscription = await this.readSubscription();
-    const isActive = subscription !== null && new Date(subscription.expiresAt) > this.clock.now();
-    return isActive ? buildPurchase(subscription) : null;
+    return this.getActivePurchase();
   }
 
   async finishPurchase(purchase: StorePurchase): Promise<void> {
@@ -78,6 +76,13 @@ export class FakeBilling implements Billing {
 
   getManageSubscriptionUrl(): string {
     return 'https://apps.apple.com/account/subscriptions';
+  }
+
+  /** Reads the account without the latency and failures of the store connection. */
+  async getActivePurchase(): Promise<StorePurchase | null> {
+    const subscription = await this.readSubscription();
+    const isActive = subscription !== null && new Date(subscription.expiresAt) > this.clock.now();
+    return isActive ? buildPurchase(subscription) : null;
   }
 
   /** Subscribes the account without the app's involvement, as a purchase on another phone does. */

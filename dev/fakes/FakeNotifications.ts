@@ -3,14 +3,16 @@ import { FakePermission } from './FakePermission';
 import { ListenerSet } from './ListenerSet';
 
 export class FakeNotifications implements Notifications {
-  readonly permission = new FakePermission('undetermined');
   shouldFail = false;
   scheduledNotifications: LocalNotification[] = [];
 
   private hasLaunchPress = false;
   private readonly listeners = new ListenerSet();
 
-  constructor(private readonly clock: AppServices['clock']) {}
+  constructor(
+    private readonly clock: AppServices['clock'],
+    readonly permission = new FakePermission('undetermined'),
+  ) {}
 
   async schedule(notification: LocalNotification): Promise<void> {
     if (this.shouldFail) throw new Error('FakeNotifications.shouldFail is true');

@@ -1,0 +1,34 @@
+@font-face {
+  font-family: 'Figtree-Regular';
+  src: url('../../assets/fonts/Figtree-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Figtree-Medium';
+  src: url('../../assets/fonts/Figtree-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Figtree-SemiBold';
+  src: url('../../assets/fonts/Figtree-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Figtree-Bold';
+  src: url('../../assets/fonts/Figtree-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Fraunces-SemiBold';
+  src: url('../../assets/fonts/Fraunces-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Fraunces-Bold';
+  src: url('../../assets/fonts/Fraunces-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Fraunces-Italic';
+  src: url('../../assets/fonts/Fraunces-Italic.ttf');
+}

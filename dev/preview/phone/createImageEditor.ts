@@ -1,0 +1,26 @@
+import type { ImageEditor } from '../../../src/types/photo';
+import { assertCropInBounds } from '../../fakes/assertCropInBounds';
+import { createCanvasContext, loadBitmap } from './canvas';
+import type { IndexedDbPhotoFiles } from './IndexedDbPhotoFiles';
+import { computeCroppedRect } from './sampleGeometry';
+
+export function createImageEditor(photoFiles: IndexedDbPhotoFiles): ImageEditor {
+  return {
+    async renderJpeg(source, { crop, outputSize, quality }) {
+      const bitmap = await loadBitmap(source.uri);
+      assertCropInBounds(crop, bitmap);
+      const { width, height } = outputSize;
+      const context = createCanvasContext(outputSize);
+      context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
+      bitmap.close();
+      const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
+
+      const sourceRegion = photoFiles.temporaryFiles.get(source.uri);
+      const region = sourceRegion
+        ? { sample: sourceRegion.sample, rect: computeCroppedRect(sourceRegion.rect, source, crop) }
+        : null;
+      const uri = photoFiles.createTemporaryFile(blob, region);
+      return { uri, width, height, byteCount: blob.size };
+    },
+  };
+}
