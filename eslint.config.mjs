@@ -97,6 +97,10 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
   },
   {
+    files: ['playwright.config.ts'],
+    languageOptions: { parserOptions: { projectService: false, project: 'dev/tsconfig.json' } },
+  },
+  {
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

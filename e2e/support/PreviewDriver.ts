@@ -11,6 +11,8 @@ type OpenOptions = Partial<PreviewSettings> & {
   beforeLaunch?: () => Promise<void>;
 };
 
+type UntypedControl = (...values: unknown[]) => Promise<unknown>;
+
 const TEST_SETTINGS: Partial<PreviewSettings> = { latencyMs: 0, storeLatencyMs: 0 };
 
 /** Calls `window.preview` of phone.html from a test. */
@@ -53,11 +55,13 @@ export class PreviewDriver implements PreviewControls {
   }
 
   private bindControl<Name extends keyof PreviewControls>(name: Name): PreviewControls[Name] {
-    const callControl = (...values: unknown[]): Promise<unknown> =>
-      this.page.evaluate(
-        async (call): Promise<unknown> =>
-          Reflect.apply((await window.preview)[call.name], undefined, call.values),
-        { name: name as keyof PreviewControls, values },
+    const callControl: UntypedControl = (...values) =>
+      this.page.evaluate<unknown, { name: keyof PreviewControls; values: unknown[] }>(
+        async (call) => {
+          const control = (await window.preview)[call.name] as UntypedControl;
+          return control(...call.values);
+        },
+        { name, values },
       );
     return callControl as PreviewControls[Name];
   }

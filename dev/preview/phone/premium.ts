@@ -28,7 +28,9 @@ export async function setPremium(services: PreviewServices, isPremium: boolean):
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ store: purchase.store, receipt: purchase.receipt }),
   });
-  if (!response.ok) {
+  // The server ends the subscription of an expired receipt, and then rejects the receipt.
+  const expectedStatus = isPremium ? 200 : 422;
+  if (response.status !== expectedStatus) {
     throw new Error(`receipt route returned ${response.status}: ${await response.text()}`);
   }
   lifecycle.enterForeground();
