@@ -58,8 +58,8 @@ export class PreviewDriver implements PreviewControls {
     const callControl: UntypedControl = (...values) =>
       this.page.evaluate<unknown, { name: keyof PreviewControls; values: unknown[] }>(
         async (call) => {
-          const control = (await window.preview)[call.name] as UntypedControl;
-          return control(...call.values);
+          const controls = await window.preview;
+return (controls[call.name] as UntypedControl)(...call.values);
         },
         { name, values },
       );
