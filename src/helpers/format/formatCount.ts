@@ -1,0 +1,4 @@
+/** For example "1 entry" and "1,200 entries". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
