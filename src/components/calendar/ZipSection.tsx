@@ -1,0 +1,4 @@
+// TODO: build the content.
+export function ZipSection(): null {
+  return null;
+}
