@@ -1,4 +1,5 @@
 import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { ServerLimits } from '../config/serverConfig';
 import { ApiError } from './ApiError';
 import { handleConnectionError, handleRequestError } from './errorHandlers';

@@ -5,7 +5,6 @@ import { buildScanPrompt, MODEL_INSTRUCTIONS } from './modelInstructions';
 import { OBSERVATION_JSON_SCHEMA, parseObservation } from './observationFormat';
 import {
   MAX_OUTPUT_TOKENS,
-  MAX_RETRY_COUNT,
   ModelReplyError,
   type ProviderConfig,
   type VisionModel,
@@ -23,7 +22,7 @@ export class AnthropicVisionModel implements VisionModel {
     this.client = new Anthropic({
       apiKey,
       baseURL: baseUrl,
-      maxRetries: MAX_RETRY_COUNT,
+      maxRetries: 0,
       webhookKey: null,
       logLevel: 'off',
       openTelemetry: false,

@@ -5,7 +5,6 @@ import { buildScanPrompt, MODEL_INSTRUCTIONS } from './modelInstructions';
 import { OBSERVATION_JSON_SCHEMA, parseObservation } from './observationFormat';
 import {
   MAX_OUTPUT_TOKENS,
-  MAX_RETRY_COUNT,
   ModelReplyError,
   type ProviderConfig,
   type VisionModel,
@@ -36,7 +35,7 @@ export class OpenAiVisionModel implements VisionModel {
     this.client = new OpenAI({
       apiKey,
       baseURL: baseUrl,
-      maxRetries: MAX_RETRY_COUNT,
+      maxRetries: 0,
       adminAPIKey: null,
       organization: null,
       project: null,

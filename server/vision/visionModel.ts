@@ -3,7 +3,6 @@ import type { FeatureSet, ScanSetup } from '../../src/types/scan';
 
 /** Thinking tokens count toward this limit; the observation itself needs under 1,000. */
 export const MAX_OUTPUT_TOKENS = 4096;
-export const MAX_RETRY_COUNT = 1;
 
 /** An upright JPEG without metadata. */
 export type VisionImage = Size & { jpegBase64: string };
@@ -14,7 +13,7 @@ export type ProviderConfig = { apiKey: string; baseUrl: string; model: string };
 
 export interface VisionModel {
   readonly name: string;
-  /** Rejects when the model gives no valid observation. */
+  /** Makes one attempt. Rejects when it gives no valid observation, or when `signal` aborts. */
   extractFeatures(request: VisionRequest, signal: AbortSignal): Promise<FeatureSet>;
 }
 
