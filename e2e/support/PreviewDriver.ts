@@ -59,7 +59,7 @@ export class PreviewDriver implements PreviewControls {
       this.page.evaluate<unknown, { name: keyof PreviewControls; values: unknown[] }>(
         async (call) => {
           const controls = await window.preview;
-return (controls[call.name] as UntypedControl)(...call.values);
+          return (controls[call.name] as UntypedControl)(...call.values);
         },
         { name, values },
       );
