@@ -1,15 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Badge } from './Badge';
-import { HEADER_MAX_FONT_SCALE } from './ScreenHeader';
 
+/** For headers, where it has no room to grow with the text size. */
 export function PremiumBadge(): ReactElement {
-  return (
-    <Badge
-      label="Premium"
-      tone="solidAccent"
-      icon={Sparkles}
-      maxFontScale={HEADER_MAX_FONT_SCALE}
-    />
-  );
+  return <Badge label="Premium" tone="solidAccent" icon={Sparkles} maxFontScale={1} />;
 }

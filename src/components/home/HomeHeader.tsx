@@ -13,7 +13,6 @@ import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { Illustration } from '../common/Illustration';
 import { PremiumBadge } from '../common/PremiumBadge';
-import { HEADER_MAX_FONT_SCALE } from '../common/ScreenHeader';
 
 export function HomeHeader(): ReactElement {
   const styles = useStyles();
@@ -33,7 +32,7 @@ export function HomeHeader(): ReactElement {
           <Badge
             label={`${freeScansLeft} of ${FREE_SCAN_LIMIT} left`}
             tone="header"
-            maxFontScale={HEADER_MAX_FONT_SCALE}
+            maxFontScale={1}
             style={styles.quota}
           />
         </View>
