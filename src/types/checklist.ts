@@ -35,3 +35,9 @@ export const checklistEntrySchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 export type ChecklistEntry = z.infer<typeof checklistEntrySchema>;
+
+/** An unsaved edit of the entry with the same `id`. Its text may exceed the limits. */
+export const entryDraftSchema = checklistEntrySchema
+  .omit({ updatedAt: true })
+  .extend({ location: z.string(), note: z.string() });
+export type EntryDraft = z.infer<typeof entryDraftSchema>;
