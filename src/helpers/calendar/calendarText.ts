@@ -1,4 +1,5 @@
-import type { MonthRange } from '../../types/zone';
+import type { MonthRange, SpeciesWindow } from '../../types/zone';
+import type { NextReminder } from './getNextReminder';
 import type { SpeciesRow } from './speciesRows';
 import { getMonthNumber, type SwarmOutlook } from './swarmWindows';
 
@@ -71,4 +72,15 @@ export function describeOutlook(outlook: SwarmOutlook): string {
         ? `Opens tomorrow, ${formatMonthDay(outlook.opensAt)}`
         : `Opens ${formatMonthDay(outlook.opensAt)}, in ${outlook.dayCount} days`;
   }
+}
+
+/** Names the species when its window is not the first of the year. */
+export function describeReminder(
+  { speciesWindow }: NextReminder,
+  windows: SpeciesWindow[],
+): string {
+  const isFirstWindow = windows.every(({ startMonth }) => startMonth >= speciesWindow.startMonth);
+  return isFirstWindow
+    ? 'A week before swarms begin'
+    : `A week before the ${speciesWindow.commonName} window`;
 }

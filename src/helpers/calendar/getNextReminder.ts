@@ -1,5 +1,6 @@
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
+import type { ReminderRecord } from '../../types/reminder';
 import type { SpeciesWindow } from '../../types/zone';
 import { listOpenings, type WindowOpening } from './swarmWindows';
 
@@ -8,6 +9,16 @@ const REMINDER_HOUR = 9;
 
 /** `seasonYear` is the year of `opensAt`: a January window is announced in the year before. */
 export type NextReminder = WindowOpening & { fireAt: Date; seasonYear: number };
+
+/** The system reports no delivery, so a reminder counts as fired once its time has passed. */
+export function getNotifiedSeasonYear(
+  { scheduled, notifiedSeasonYear }: ReminderRecord,
+  now: Date,
+): number | null {
+  return scheduled && scheduled.fireAtMs <= now.getTime()
+    ? scheduled.seasonYear
+    : notifiedSeasonYear;
+}
 
 /**
  * The earliest reminder after `now` whose season follows `notifiedSeasonYear`,

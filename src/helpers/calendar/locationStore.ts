@@ -7,6 +7,7 @@ type LocationState = { location: SavedLocation | null };
 
 export type LocationStore = StoreApi<LocationState> & {
   load(): Promise<void>;
+  save(location: SavedLocation): Promise<void>;
   clear(): Promise<void>;
 };
 
@@ -17,6 +18,10 @@ export function createLocationStore({ storage }: AppServices): LocationStore {
     ...store,
     async load() {
       store.setState({ location: await storedLocation.read() });
+    },
+    async save(location) {
+      await storedLocation.write(location);
+      store.setState({ location });
     },
     async clear() {
       await storedLocation.remove();

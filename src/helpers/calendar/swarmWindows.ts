@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import type { MonthRange, SpeciesWindow } from '../../types/zone';
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -47,4 +48,9 @@ export function getSwarmOutlook(windows: SpeciesWindow[], now: Date): SwarmOutlo
   if (!opening) return { status: 'none' };
   const { opensAt } = opening;
   return { status: 'upcoming', opensAt, dayCount: differenceInCalendarDays(opensAt, now) };
+}
+
+/** The position of `date` from 0 to 1 on an axis of twelve equal months. */
+export function getYearFraction(date: Date): number {
+  return (date.getMonth() + (date.getDate() - 0.5) / getDaysInMonth(date)) / MONTHS.length;
 }

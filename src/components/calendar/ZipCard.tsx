@@ -1,0 +1,45 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from '../../helpers/app/appContext';
+import { AppText } from '../common/AppText';
+import { Card, useCardStyles } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Touchable } from '../common/Touchable';
+import { ZipForm } from './ZipForm';
+
+const ACTION_MAX_FONT_SCALE = 1.3;
+
+/** The saved ZIP code and its place. A press turns it into the form. */
+export function ZipCard(): ReactElement {
+  const cardStyles = useCardStyles();
+  const { location } = useStore(useStores().location);
+  const [isEditing, setIsEditing] = useState(false);
+
+  if (isEditing) {
+    return (
+      <Card>
+        <ZipForm submitLabel="Save ZIP code" onClose={() => setIsEditing(false)} />
+      </Card>
+    );
+  }
+  const place = location && `${location.city}, ${location.state}`;
+  return (
+    <Touchable
+      label={location ? `Change ZIP code ${location.zip}, ${place}` : 'Add a ZIP code'}
+      onPress={() => setIsEditing(true)}
+      style={cardStyles.surface}
+    >
+      <ListRow
+        icon={MapPin}
+        title={place ?? 'No ZIP code yet'}
+        description={location ? `ZIP code ${location.zip}` : 'For swarm dates near you'}
+        trailing={
+          <AppText variant="headline" color="primary" maxFontScale={ACTION_MAX_FONT_SCALE}>
+            {location ? 'Change' : 'Add'}
+          </AppText>
+        }
+      />
+    </Touchable>
+  );
+}
