@@ -1,6 +1,7 @@
 const reactNativePreset = require('@react-native/jest-preset');
 
 const ES_MODULE_PACKAGES = [
+  '@dr.pogodin',
   '@react-native',
   '@react-navigation',
   'lucide-react-native',

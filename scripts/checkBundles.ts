@@ -31,6 +31,7 @@ function buildReleaseBundle(platform: string): ReleaseBundle {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ];
   execFileSync('npx', ['react-native', 'bundle', ...bundleArguments], {
     env: { ...process.env, ...PLACEHOLDER_SETTINGS },
