@@ -68,6 +68,14 @@ test('reports the zoom range relative to the wide lens', async () => {
   expect(onReady).toHaveBeenCalledWith({ minZoom: 0.5, maxZoom: 5, hasTorch: true });
 });
 
+test('does not call onReady again when the session restarts', async () => {
+  const { onReady } = await renderCamera();
+
+  await startSession();
+
+  expect(onReady).toHaveBeenCalledTimes(1);
+});
+
 test('clamps the zoom to the range of the device', async () => {
   const { setZoom } = await renderCamera({ zoom: 8 });
 

@@ -88,8 +88,8 @@ export function NativeCameraView({
       // Android's default SurfaceView does not follow the opacity of a screen transition.
       implementationMode="compatible"
       onStarted={() => {
+        if (startCount === 0) onReady(getCameraCapabilities(device));
         setStartCount((count) => count + 1);
-        onReady(getCameraCapabilities(device));
       }}
       onError={() => onError()}
     />
