@@ -8,6 +8,7 @@ import { SCAN_TITLES } from '../../helpers/format/scanLabels';
 import type { ColorName } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { useIsNarrowWindow } from '../../styles/useIsNarrowWindow';
 import type { ScanMode } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -23,13 +24,19 @@ const ACTIONS: Record<ScanMode, Action> = {
     fill: 'accent',
     content: 'onAccent',
   },
-  wings: { caption: 'I only found wings', image: actionWings, fill: 'header', content: 'onHeader' },
+  wings: {
+    caption: 'I only found wings',
+    image: actionWings,
+    fill: 'headerCard',
+    content: 'onHeader',
+  },
 };
 
 type Props = { mode: ScanMode };
 
 export function ScanActionCard({ mode }: Props): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const startScan = useStartScan();
   const { caption, image, fill, content } = ACTIONS[mode];
   return (
@@ -37,16 +44,16 @@ export function ScanActionCard({ mode }: Props): ReactElement {
       label={SCAN_TITLES[mode]}
       accessibilityHint={caption}
       onPress={() => startScan(mode)}
-      style={[styles.card, { backgroundColor: colors[fill] }]}
+      style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors[fill] }]}
     >
       <Illustration source={image} style={styles.illustration} />
       <View style={[styles.cameraDisc, { backgroundColor: colors[content] }]}>
         <Icon icon={Camera} color={fill} />
       </View>
-      <AppText variant="title" color={content}>
+      <AppText variant={isNarrow ? 'titleSmall' : 'title'} color={content}>
         {SCAN_TITLES[mode]}
       </AppText>
-      <AppText variant="caption" color={content}>
+      <AppText variant={isNarrow ? 'footnote' : 'caption'} color={content}>
         {caption}
       </AppText>
     </Touchable>
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: radii.photo,
   },
+  narrowCard: { paddingLeft: spacing.md, paddingRight: spacing.xs },
   illustration: { position: 'absolute', top: 2, right: spacing.sm, width: 76, height: 76 },
   cameraDisc: {
     width: 38,

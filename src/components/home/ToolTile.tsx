@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
+import { useIsNarrowWindow } from '../../styles/useIsNarrowWindow';
 import { AppText } from '../common/AppText';
 import { useCardStyles } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 type Props = {
   icon: LucideIcon;
@@ -20,7 +19,7 @@ type Props = {
 
 export function ToolTile({ icon, title, caption, captionAccessory, onPress }: Props): ReactElement {
   const cardStyles = useCardStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       label={`${title}, ${caption}`}

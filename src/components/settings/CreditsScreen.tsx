@@ -1,8 +1,76 @@
-import type { ReactElement } from 'react';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useState, type ReactElement } from 'react';
+import licenses from '../../../assets/licenses.json';
+import { useOpenUrl } from '../../helpers/app/useOpenUrl';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { RowGroup } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { PageTitle } from '../common/PageTitle';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { Section } from '../common/Section';
+import { Sheet } from '../common/Sheet';
 
-// TODO: build the content.
+type LicenseNotice = (typeof licenses.libraries)[number];
+
+const LICENSE_SECTIONS = [
+  { title: 'Typefaces', notices: licenses.fonts },
+  { title: 'Open source', notices: licenses.libraries },
+];
+
 export function CreditsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Credits" />}>{null}</Screen>;
+  const openUrl = useOpenUrl();
+  const [notice, setNotice] = useState<LicenseNotice | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function showNotice(selectedNotice: LicenseNotice): void {
+    setNotice(selectedNotice);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Credits" />}>
+      <PageTitle title="With thanks" subtitle="Swarmlens is built on other people’s open work." />
+      <Section title="Data">
+        <RowGroup>
+          <ListRow
+            title="GeoNames"
+            description="ZIP code places, condensed for the calendar. CC BY 4.0."
+            trailing={<Icon icon={ExternalLink} color="textSecondary" size={18} />}
+            onPress={() => openUrl('https://www.geonames.org/')}
+          />
+          <ListRow
+            title="Pressure zones and swarm months"
+            description="Approximated from the US Forest Service termite map and university extension guides."
+          />
+        </RowGroup>
+      </Section>
+      {LICENSE_SECTIONS.map(({ title, notices }) => (
+        <Section key={title} title={title}>
+          <RowGroup>
+            {notices.map((item) => (
+              <ListRow
+                key={item.name}
+                title={item.name}
+                description={item.license}
+                onPress={() => showNotice(item)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      <Sheet
+        isVisible={isSheetVisible}
+        title={notice?.name ?? ''}
+        onClose={() => setIsSheetVisible(false)}
+        actions={<Button label="Done" onPress={() => setIsSheetVisible(false)} />}
+      >
+        <AppText variant="caption" color="textSecondary">
+          {notice?.text}
+        </AppText>
+      </Sheet>
+    </Screen>
+  );
 }

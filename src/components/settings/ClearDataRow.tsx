@@ -1,0 +1,41 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useStores } from '../../helpers/app/appContext';
+import { clearAllData } from '../../helpers/app/appStores';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ListRow } from '../common/ListRow';
+
+export function ClearDataRow(): ReactElement {
+  const stores = useStores();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmClear(): void {
+    setIsConfirming(false);
+    clearAllData(stores).then(
+      () => stores.toast.show('Your data was cleared.'),
+      () => stores.toast.show('Some data couldn’t be cleared. Try again.'),
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        tone="danger"
+        title="Clear all data"
+        description="Scans, checklist, photos and ZIP"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Clear all data?"
+        message={
+          'This deletes your saved scans, checklist entries, photos, ZIP code, reminder and photo consent from this phone. It can’t be undone.\n\nYour count of free checks and Premium stay as they are.'
+        }
+        confirmLabel="Delete everything"
+        onConfirm={confirmClear}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
