@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { buildAnnotations } from '../../helpers/result/annotations';
+import { getImageSize } from '../../helpers/result/modelReadings';
+import { buildRect, projectRect } from '../../helpers/result/rectMath';
+import type { Size } from '../../types/geometry';
+import type { FeatureSet, Scan } from '../../types/scan';
+import { PhotoViewer } from '../common/PhotoViewer';
+import { AnnotationBox } from './AnnotationMarks';
+
+type Props = { scan: Scan; uri: string | null; features: FeatureSet; onClose: () => void };
+
+/** The whole photo, full screen, with one model's boxes. It is closed while `uri` is null. */
+export function EvidenceViewer({ scan, uri, features, onClose }: Props): ReactElement {
+  const image = getImageSize(scan);
+
+  function renderBoxes(displaySize: Size): ReactElement[] {
+    return buildAnnotations(scan, features).flatMap(({ kind, rect }, index) =>
+      rect ? (
+        <AnnotationBox
+          key={index}
+          kind={kind}
+          rect={projectRect(rect, image, buildRect(displaySize))}
+        />
+      ) : (
+        []
+      ),
+    );
+  }
+
+  return (
+    <PhotoViewer
+      photo={uri === null ? null : { uri, ...image }}
+      onClose={onClose}
+      renderOverlay={renderBoxes}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatInches } from '../../helpers/format/formatLength';
+import type { ModelReading } from '../../helpers/result/modelReadings';
+import {
+  compareWings,
+  summarizeWings,
+  type ComparedWing,
+} from '../../helpers/result/wingComparison';
+import { createThemedStyles, useTheme } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Section } from '../common/Section';
+
+function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { name, ratio, isShort, lengthMm, lengthText } = wing;
+  const bar = (
+    <View style={styles.track}>
+      <View style={[styles.bar, isShort && styles.shortBar, { width: `${ratio * 100}%` }]} />
+    </View>
+  );
+  return (
+    <View accessible role="group" aria-label={`${name}: ${lengthText}`} style={styles.wing}>
+      <View style={styles.row}>
+        <AppText variant="label" color="textSecondary" style={styles.name}>
+          {name}
+        </AppText>
+        {!isLargeText && bar}
+        <AppText variant="label" style={styles.length}>
+          {lengthText}
+          <AppText variant="footnote" color="textSecondary">
+            {lengthMm === null ? ' of longest' : `  ${formatInches(lengthMm)}`}
+          </AppText>
+        </AppText>
+      </View>
+      {isLargeText && bar}
+    </View>
+  );
+}
+
+/** The selected model's wings, which have the same numbers as the labels on the photo. */
+export function WingLengths({ reading }: { reading: ModelReading }): ReactElement {
+  const styles = useStyles();
+  const wings = compareWings(reading.features.wingMeasurements);
+  const { finding, context } = summarizeWings(wings);
+  return (
+    <Section title="Wing lengths">
+      <Card style={styles.card}>
+        <AppText variant="overline" color="textSecondary">
+          Measured by {reading.name}
+        </AppText>
+        {wings.map((wing) => (
+          <WingBar key={wing.name} wing={wing} />
+        ))}
+        <AppText variant="caption" color="textSecondary">
+          <AppText variant="label">{finding}</AppText> {context}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
+  card: { gap: spacing.md },
+  wing: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { minWidth: isLargeText ? 0 : 50 * fontScale },
+  length: { minWidth: isLargeText ? 0 : 96 * fontScale, textAlign: 'right' },
+  track: {
+    flexGrow: 1,
+    height: 14,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  bar: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primary },
+  shortBar: { backgroundColor: colors.chartHighlight },
+}));

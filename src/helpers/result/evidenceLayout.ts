@@ -1,0 +1,102 @@
+import type { Rect, Size } from '../../types/geometry';
+import type { Scan } from '../../types/scan';
+import { buildAnnotations } from './annotations';
+import { FRAME_INSET, getMinFrameHeight, listArrangements, type Slot } from './labelSlots';
+import { getImageSize, getModelReadings, type ModelName } from './modelReadings';
+import { placeAnnotations, type PlacedAnnotation } from './placeAnnotations';
+import { placeImage } from './placeImage';
+import { buildRect, getArea, intersectRects } from './rectMath';
+import { getSubjectBounds } from './subjectBounds';
+
+const FRAME_ASPECT_RATIO = 1.12;
+const MAX_FRAME_HEIGHT = 420;
+const LABEL_SIZE = { width: 90, height: 40 };
+const MIN_SLOT_COUNT = 4;
+const ZOOM_ICON_SIZE = 28;
+
+export type EvidenceLayout = {
+  frame: Size;
+  /** The whole image in the frame's coordinates. The frame clips it. */
+  imageRect: Rect;
+  /** One per model that answered. They share the crop, so a switch moves only the marks. */
+  layers: { name: ModelName; annotations: PlacedAnnotation[] }[];
+  /** A corner that is free in every layer, if there is one. */
+  zoomIconRect: Rect | null;
+};
+
+type Crop = { imageRect: Rect; slots: Slot[] };
+
+/** A large subject is good, but a frame that the image does not fill is worse than a smaller one. */
+function scoreCrop({ imageRect }: Crop, frame: Size): number {
+  const coverage = getArea(intersectRects(imageRect, buildRect(frame))) / getArea(frame);
+  return imageRect.width * coverage ** 2;
+}
+
+function chooseCrop(scan: Scan, frame: Size, label: Size, slotCount: number): Crop {
+  const image = getImageSize(scan);
+  const subject = getSubjectBounds(scan);
+  // The subject could be anywhere, so all of the image shows and no label covers it.
+  if (!subject) {
+    return { imageRect: placeImage(image, buildRect(image), frame, buildRect(frame)), slots: [] };
+  }
+  return listArrangements(frame, label, slotCount)
+    .map(({ slots, subjectArea }) => ({
+      slots,
+      imageRect: placeImage(image, subject, frame, subjectArea),
+    }))
+    .reduce((best, crop) => (scoreCrop(crop, frame) > scoreCrop(best, frame) ? crop : best));
+}
+
+function findFreeCorner(frame: Size, annotations: PlacedAnnotation[]): Rect | null {
+  const occupiedRects = annotations.flatMap(({ box, label }) =>
+    [box ?? [], label?.rect ?? []].flat(),
+  );
+  const farInset = FRAME_INSET + ZOOM_ICON_SIZE;
+  const corners = [FRAME_INSET, frame.height - farInset].flatMap((y) =>
+    [frame.width - farInset, FRAME_INSET].map((x) => ({
+      x,
+      y,
+      width: ZOOM_ICON_SIZE,
+      height: ZOOM_ICON_SIZE,
+    })),
+  );
+  return (
+    corners.find((corner) => !occupiedRects.some((rect) => intersectRects(rect, corner))) ?? null
+  );
+}
+
+/** Zooms the photo to the evidence and places each model's boxes, labels and leader lines. */
+export function computeEvidenceLayout(
+  scan: Scan,
+  frameWidth: number,
+  labelScale = 1,
+): EvidenceLayout {
+  const layers = getModelReadings(scan).map(({ name, features }) => ({
+    name,
+    annotations: buildAnnotations(scan, features),
+  }));
+  const labelCounts = layers.map(
+    ({ annotations }) => annotations.filter(({ text }) => text).length,
+  );
+  const slotCount = Math.max(MIN_SLOT_COUNT, ...labelCounts);
+  const label = { width: LABEL_SIZE.width * labelScale, height: LABEL_SIZE.height * labelScale };
+  const preferredHeight = Math.min(Math.round(frameWidth / FRAME_ASPECT_RATIO), MAX_FRAME_HEIGHT);
+  const frame = {
+    width: frameWidth,
+    height: Math.max(preferredHeight, getMinFrameHeight(label, slotCount)),
+  };
+
+  const { imageRect, slots } = chooseCrop(scan, frame, label, slotCount);
+  const viewport = { image: getImageSize(scan), imageRect, frame };
+  const placedLayers = layers.map(({ name, annotations }) => ({
+    name,
+    annotations: placeAnnotations(annotations, slots, viewport),
+  }));
+  const allAnnotations = placedLayers.flatMap(({ annotations }) => annotations);
+  return {
+    frame,
+    imageRect,
+    layers: placedLayers,
+    zoomIconRect: findFreeCorner(frame, allAnnotations),
+  };
+}

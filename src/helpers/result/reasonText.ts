@@ -1,0 +1,98 @@
+import type { FeatureSet, ReasonCode, Scan } from '../../types/scan';
+import { formatLengthWithInches } from './featureText';
+import { getModelReadings, type ModelReading } from './modelReadings';
+import { getReferenceNoun } from './tipText';
+
+export type ReasonText = { title: string; explanation: string };
+
+/** "Both models", one model's name, or null when `predicate` holds for neither. */
+function nameModels(scan: Scan, predicate: (features: FeatureSet) => boolean): string | null {
+  const readings = getModelReadings(scan).filter(({ features }) => predicate(features));
+  return readings.length > 1 ? 'Both models' : (readings[0]?.name ?? null);
+}
+
+function describeEachModel(scan: Scan, describe: (reading: ModelReading) => string | null): string {
+  return getModelReadings(scan)
+    .flatMap((reading) => describe(reading) ?? [])
+    .join(' and ');
+}
+
+function describeCalls(scan: Scan): string {
+  return describeEachModel(scan, ({ name, features: { call } }) =>
+    call === 'unsure' ? `${name} was unsure` : `${name} said ${call}`,
+  );
+}
+
+function describeLengths(scan: Scan): string {
+  return describeEachModel(scan, ({ name, features: { lengthMm } }) =>
+    lengthMm === null ? null : `${name} measured ${formatLengthWithInches(lengthMm)}`,
+  );
+}
+
+function describeSubjects(scan: Scan): string {
+  const otherInsectModels = nameModels(scan, ({ subjectType }) => subjectType === 'other_insect');
+  const noSubjectModels = nameModels(scan, ({ subjectType }) => subjectType === 'none');
+  return [
+    otherInsectModels && `${otherInsectModels} saw signs of a different kind of insect.`,
+    noSubjectModels && `${noSubjectModels} found no insect or wings in the photo.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const REASON_TEXTS: Record<ReasonCode, (scan: Scan) => ReasonText> = {
+  model_failed: ({ featuresA }) => ({
+    title: 'One model didn’t answer',
+    explanation: `${featuresA ? 'Model B' : 'Model A'} gave no answer, and a verdict needs both.`,
+  }),
+  reference_missing: (scan) => ({
+    title: 'The size is unknown',
+    explanation: `Neither model found the ${getReferenceNoun(scan)}, so nothing could be measured.`,
+  }),
+  insufficient_wing_count: (scan) => ({
+    title: 'Too few wings to compare',
+    explanation: `${nameModels(scan, ({ wingCount }) => (wingCount ?? 0) < 2)} found fewer than two separate wings.`,
+  }),
+  length_mismatch: (scan) => ({
+    title: 'The lengths don’t match',
+    explanation: `${describeLengths(scan)}. That’s too far apart to trust.`,
+  }),
+  length_below_minimum: (scan) => ({
+    title: 'It may be too small',
+    explanation: `${describeLengths(scan)}. Under 4 mm, other insects look too much alike.`,
+  }),
+  length_above_maximum: (scan) => ({
+    title: 'It may be too large',
+    explanation: `${describeLengths(scan)}. Over 40 mm is too large for either swarmer.`,
+  }),
+  unsupported_subject: (scan) => ({
+    title: 'It may be something else',
+    explanation: describeSubjects(scan),
+  }),
+  feature_conflict: ({ mode }) => ({
+    title: 'The evidence points both ways',
+    explanation:
+      mode === 'wings'
+        ? 'For at least one model, the wings’ size, shape and measured lengths don’t add up to its answer.'
+        : 'At least one model reported signs of both a termite and an ant.',
+  }),
+  insufficient_features: ({ mode }) => ({
+    title: 'Too little was visible',
+    explanation:
+      mode === 'wings'
+        ? 'At least one model couldn’t make out both the size and the shape of the wings.'
+        : 'At least one model answered without a clear view of the antennae, waist or wings.',
+  }),
+  model_unsure: (scan) =>
+    getModelReadings(scan).every(({ features }) => features.call === 'unsure')
+      ? { title: 'Neither model could tell', explanation: 'Both were unsure from this photo.' }
+      : { title: 'One model couldn’t tell', explanation: `${describeCalls(scan)}.` },
+  call_mismatch: (scan) => ({
+    title: 'The models didn’t agree',
+    explanation: `${describeCalls(scan)}.`,
+  }),
+};
+
+export function describeReason(reasonCode: ReasonCode, scan: Scan): ReasonText {
+  return REASON_TEXTS[reasonCode](scan);
+}

@@ -1,0 +1,41 @@
+import type { Scan, ScanMode } from '../../types/scan';
+import { describeReason } from './reasonText';
+
+export type VerdictSummary = { headline: string; message: string };
+
+const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, string>> = {
+  TERMITE: {
+    insect:
+      'This looks like a termite swarmer. Damage builds slowly, so you have time to get it checked.',
+    wings:
+      'These look like termite wings. Damage builds slowly, so you have time to get it checked.',
+  },
+  FLYING_ANT: {
+    insect: 'This one looks like a flying ant, not a termite swarmer.',
+    wings: 'These wings differ in size, like an ant’s. A termite’s wings are all the same size.',
+  },
+};
+
+/** Explains a NOT SURE beside a table in which both answers are the same. */
+function getClosingSentence({ featuresA, featuresB }: Scan): string {
+  const call = featuresA?.call;
+  return call && call !== 'unsure' && call === featuresB?.call
+    ? `Both models leaned toward ${call}, but we never guess.`
+    : 'We never guess.';
+}
+
+export function summarizeVerdict(scan: Scan): VerdictSummary {
+  const { verdict, mode, reasonCodes } = scan;
+  if (verdict !== 'NOT_SURE') {
+    return { headline: 'Both models agree', message: AGREEMENT_MESSAGES[verdict][mode] };
+  }
+  const [reasonCode] = reasonCodes;
+  if (reasonCode && reasonCodes.length === 1) {
+    const { title, explanation } = describeReason(reasonCode, scan);
+    return { headline: title, message: `${explanation} ${getClosingSentence(scan)}` };
+  }
+  return {
+    headline: `${reasonCodes.length} things got in the way`,
+    message: `They’re all listed below, so one new photo can cover them. ${getClosingSentence(scan)}`,
+  };
+}
