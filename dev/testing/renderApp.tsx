@@ -1,4 +1,4 @@
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/components/App';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -15,7 +15,7 @@ const SAFE_AREA_METRICS = {
 export async function renderApp({
   services = createFakeServices(),
 }: { services?: FakeServices } = {}): Promise<{ services: FakeServices }> {
-  cleanup();
+  await cleanupAsync();
   services.splash.isVisible = true;
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
