@@ -21,5 +21,7 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     '--disable-gpu',
     '--disable-quic',
     '--disable-sync',
+    // Phones do not hint glyphs, and hinting changes where lines break.
+    '--font-render-hinting=none',
   ],
 };

@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import actionInsect from '../../../assets/illustrations/action-insect.png';
+import tipHead from '../../../assets/illustrations/tip-head.png';
 import tipWings from '../../../assets/illustrations/tip-wings.png';
 import { formatCount } from '../../helpers/format/formatCount';
 import { createThemedStyles } from '../../styles/theme';
@@ -29,6 +30,7 @@ const EXAMPLES = [
     time: 'April 2, 7:48 PM',
     image: actionInsect,
   },
+  { verdict: 'NOT_SURE', subject: 'Insect · 10 mm', time: 'March 28, 9:05 AM', image: tipHead },
 ] as const;
 
 type Props = { hiddenScanCount: number };

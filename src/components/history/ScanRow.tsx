@@ -44,33 +44,36 @@ export const ScanRow = memo(function ScanRow({
       onOpenChange={(isOpen) => onSwipedScanChange(isOpen ? scan.id : null)}
       onDelete={deleteScan}
     >
-      <Touchable
-        label={`${VERDICT_LABELS[scan.verdict]}, ${subject}, ${time}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') deleteScan();
-        }}
-        onPress={() => navigation.navigate('SavedResult', { scanId: scan.id })}
-        onLongPress={() => onSwipedScanChange(scan.id)}
-        style={cardStyles.surface}
-      >
-        <ScanSummary
-          verdict={scan.verdict}
-          subject={subject}
-          time={time}
-          thumbnail={
-            <PhotoImage
-              uri={photoFiles.getUri('scans', scan.thumbnailFileName)}
-              style={StyleSheet.absoluteFill}
-            />
-          }
-          trailing={
-            <View style={styles.chevron}>
-              <Icon icon={ChevronRight} color="textSecondary" />
-            </View>
-          }
-        />
-      </Touchable>
+      {(isRevealed) => (
+        <Touchable
+          disabled={isRevealed}
+          label={`${VERDICT_LABELS[scan.verdict]}, ${subject}, ${time}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'delete') deleteScan();
+          }}
+          onPress={() => navigation.navigate('SavedResult', { scanId: scan.id })}
+          onLongPress={() => onSwipedScanChange(scan.id)}
+          style={cardStyles.surface}
+        >
+          <ScanSummary
+            verdict={scan.verdict}
+            subject={subject}
+            time={time}
+            thumbnail={
+              <PhotoImage
+                uri={photoFiles.getUri('scans', scan.thumbnailFileName)}
+                style={StyleSheet.absoluteFill}
+              />
+            }
+            trailing={
+              <View style={styles.chevron}>
+                <Icon icon={ChevronRight} color="textSecondary" />
+              </View>
+            }
+          />
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 });

@@ -17,7 +17,8 @@ type Props = {
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isRevealed` is true from the start of a swipe until the row has closed. */
+  children: (isRevealed: boolean) => ReactNode;
 };
 
 /** Reveals a Delete button when `children` is swiped to the left. */
@@ -63,7 +64,7 @@ export function SwipeToDelete({ isOpen, onOpenChange, onDelete, children }: Prop
       )}
       <GestureDetector gesture={panGesture}>
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {children(isRevealed)}
           {isRevealed && (
             <Pressable
               aria-hidden

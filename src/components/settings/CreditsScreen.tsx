@@ -20,6 +20,11 @@ const LICENSE_SECTIONS = [
   { title: 'Open source', notices: licenses.libraries },
 ];
 
+/** Drops the npm scope marker, and lets a line break after the scope. */
+function getDisplayName({ name }: LicenseNotice): string {
+  return name.replace('@', '').replace('/', ' / ');
+}
+
 export function CreditsScreen(): ReactElement {
   const openUrl = useOpenUrl();
   const [notice, setNotice] = useState<LicenseNotice | null>(null);
@@ -53,7 +58,7 @@ export function CreditsScreen(): ReactElement {
             {notices.map((item) => (
               <ListRow
                 key={item.name}
-                title={item.name}
+                title={getDisplayName(item)}
                 description={item.license}
                 onPress={() => showNotice(item)}
               />
@@ -63,7 +68,7 @@ export function CreditsScreen(): ReactElement {
       ))}
       <Sheet
         isVisible={isSheetVisible}
-        title={notice?.name ?? ''}
+        title={notice ? getDisplayName(notice) : ''}
         onClose={() => setIsSheetVisible(false)}
         actions={<Button label="Done" onPress={() => setIsSheetVisible(false)} />}
       >
