@@ -2,11 +2,14 @@ const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { parseEnv } = require('node:util');
 
+const URL_SETTING_NAMES = ['SWARMLENS_SERVER_URL', 'SWARMLENS_TERMS_URL', 'SWARMLENS_PRIVACY_URL'];
+
 /** The only variables that may enter a bundle: .env also holds the server's keys. */
 const BUILD_SETTING_NAMES = [
-  'SWARMLENS_SERVER_URL',
-  'SWARMLENS_TERMS_URL',
-  'SWARMLENS_PRIVACY_URL',
+  ...URL_SETTING_NAMES,
+  'SWARMLENS_APP_STORE_MONTHLY_PRODUCT_ID',
+  'SWARMLENS_APP_STORE_ANNUAL_PRODUCT_ID',
+  'SWARMLENS_GOOGLE_PLAY_PRODUCT_ID',
 ];
 
 /** Reads .env too, because Xcode and Android Studio do not inherit a shell's environment. */
@@ -34,7 +37,10 @@ function inlineBuildSettings({ types }, { settings }) {
         const name = BUILD_SETTING_NAMES.find((settingName) =>
           expression.matchesPattern(`process.env.${settingName}`),
         );
-        if (name) expression.replaceWith(types.stringLiteral(parseHttpsUrl(name, settings[name])));
+        if (!name) return;
+        const isUrl = URL_SETTING_NAMES.includes(name);
+        const value = isUrl ? parseHttpsUrl(name, settings[name]) : settings[name];
+        expression.replaceWith(types.stringLiteral(value));
       },
     },
   };

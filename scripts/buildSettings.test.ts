@@ -50,3 +50,11 @@ test.each(['http://api.example.com', 'api.example.com'])('refuses the address %s
     compileSource('process.env.SWARMLENS_SERVER_URL', { SWARMLENS_SERVER_URL: value }),
   ).toThrow(`SWARMLENS_SERVER_URL must be an https:// URL, received "${value}"`);
 });
+
+test.each(['plus', ''])('inlines the optional product ID "%s"', (value) => {
+  const environment = { SWARMLENS_GOOGLE_PLAY_PRODUCT_ID: value };
+
+  expect(compileSource('buy(process.env.SWARMLENS_GOOGLE_PLAY_PRODUCT_ID)', environment)).toBe(
+    `buy("${value}");`,
+  );
+});

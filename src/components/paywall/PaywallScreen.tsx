@@ -1,8 +1,45 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from '../../helpers/app/appContext';
+import { useEntitlement } from '../../helpers/entitlement/useEntitlement';
+import type { ScreenProps } from '../screenProps';
+import { OfferView } from './OfferView';
+import { PendingView } from './PendingView';
+import { SuccessView } from './SuccessView';
+import { UnverifiedView } from './UnverifiedView';
 
-// TODO: build the content.
-export function PaywallScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Paywall" />}>{null}</Screen>;
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
+  const { origin, resumeMode } = route.params;
+  const { isPremium } = useEntitlement();
+  const isUnverified = useStore(useStores().purchase, (state) => state.unverifiedPurchase !== null);
+  // Local state, because the stores never report that a pending purchase was declined.
+  const [isPending, setIsPending] = useState(false);
+
+  const closePaywall = useCallback(() => {
+    if (origin === 'save' || origin === 'settings') navigation.pop();
+    else navigation.popToTop();
+  }, [navigation, origin]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        // Android's back button dispatches GO_BACK; closePaywall does not.
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        closePaywall();
+      }),
+    [navigation, closePaywall],
+  );
+
+  function resumeTask(): void {
+    if (resumeMode) navigation.replace('Scale', { mode: resumeMode });
+    else navigation.pop();
+  }
+
+  if (isPremium) {
+    return <SuccessView origin={origin} onContinue={resumeTask} onClose={closePaywall} />;
+  }
+  if (isUnverified) return <UnverifiedView onClose={closePaywall} />;
+  if (isPending) return <PendingView onClose={closePaywall} />;
+  return <OfferView origin={origin} onPending={() => setIsPending(true)} onClose={closePaywall} />;
 }
