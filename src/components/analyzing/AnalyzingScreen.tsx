@@ -1,8 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { useBackInterceptor } from '../../helpers/scan/useBackInterceptor';
+import { useHasCaptureScreen } from '../../helpers/scan/useHasCaptureScreen';
+import { useScanSubmission } from '../../helpers/scan/useScanSubmission';
+import type { Scan } from '../../types/scan';
+import type { ScreenProps } from '../screenProps';
+import { ConsentSheet } from './ConsentSheet';
+import { ScanFailureView } from './ScanFailureView';
+import { ScanProgress } from './ScanProgress';
 
-// TODO: build the content.
-export function AnalyzingScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Analyzing" />}>{null}</Screen>;
+export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>): ReactElement {
+  const request = route.params;
+  const isFocused = useIsFocused();
+  const hasCaptureScreen = useHasCaptureScreen();
+
+  function showResult(scan: Scan): void {
+    const params = { scan, imageUri: request.photo.uri };
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Result', params }] });
+  }
+
+  const { state, isCostUnknown, grantConsent, cancelScan, retryScan } = useScanSubmission(
+    request,
+    showResult,
+  );
+  // Going back returns to the photo preview. Without one, it stays here to keep the photo.
+  useBackInterceptor(!hasCaptureScreen && state.status !== 'failed', cancelScan);
+
+  if (state.status === 'failed') {
+    return (
+      <ScanFailureView
+        request={request}
+        failure={state.failure}
+        isCostUnknown={isCostUnknown}
+        onRetry={retryScan}
+      />
+    );
+  }
+
+  const isAwaitingConsent = state.status === 'awaiting_consent';
+  const goBack = (): void => navigation.goBack();
+  return (
+    <>
+      <ScanProgress request={request} isAwaitingConsent={isAwaitingConsent} onCancel={goBack} />
+      <ConsentSheet
+        isVisible={isAwaitingConsent && isFocused}
+        onAgree={grantConsent}
+        onDecline={goBack}
+      />
+    </>
+  );
 }

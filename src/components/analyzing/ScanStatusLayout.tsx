@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../helpers/accessibility/useAnnouncement';
+import { createThemedStyles } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
+import { PageTitle } from '../common/PageTitle';
+import { PhotoImage } from '../common/PhotoImage';
+import { Screen } from '../common/Screen';
+
+export const STATUS_BADGE_SIZE = 62;
+
+const BADGE_RING_WIDTH = 7;
+const MIN_PHOTO_HEIGHT_FRACTION = 0.2;
+
+type Props = {
+  header: ReactNode;
+  photoUri: string;
+  /** STATUS_BADGE_SIZE wide, on the photo's lower edge. */
+  badge: ReactNode;
+  title: string;
+  detail: string;
+  footer: ReactNode;
+  children?: ReactNode;
+};
+
+/** The user's photo, which takes the free height, above the status of its scan. */
+export function ScanStatusLayout(props: Props): ReactElement {
+  const { header, photoUri, badge, title, detail, footer, children } = props;
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  useAnnouncement(`${title}. ${detail}`);
+  return (
+    <Screen header={header} footer={footer}>
+      <PhotoImage
+        uri={photoUri}
+        style={[styles.photo, { minHeight: height * MIN_PHOTO_HEIGHT_FRACTION, maxHeight: width }]}
+      />
+      <View style={styles.badge}>{badge}</View>
+      <PageTitle title={title} subtitle={detail} isCentered />
+      <View style={styles.rows}>{children}</View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  photo: { flexGrow: 1, borderRadius: radii.photo },
+  badge: {
+    alignSelf: 'center',
+    width: STATUS_BADGE_SIZE + 2 * BADGE_RING_WIDTH,
+    height: STATUS_BADGE_SIZE + 2 * BADGE_RING_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: -(STATUS_BADGE_SIZE / 2 + BADGE_RING_WIDTH + spacing.md),
+    marginBottom: -spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
+  rows: { marginTop: spacing.sm },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getReferenceLabel } from '../../helpers/format/scanLabels';
+import { createThemedStyles } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/tokens';
+import type { ScanSetup } from '../../types/scan';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { ReferenceImage } from '../scale/ReferenceImage';
+
+type Props = { setup: ScanSetup; onPress: () => void };
+
+export function ReferenceChip({ setup, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const label = getReferenceLabel(setup);
+  return (
+    <Touchable label={`Change reference, ${label}`} onPress={onPress} style={styles.target}>
+      <View style={styles.chip}>
+        <ReferenceImage scaleRef={setup.scaleRef} coinType={setup.coinType} size={24} />
+        <AppText variant="label" maxFontScale={1}>
+          {setup.scaleRef === 'mm_card' ? 'Card' : label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 6,
+    paddingLeft: spacing.sm,
+    paddingRight: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

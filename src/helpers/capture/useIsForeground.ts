@@ -1,0 +1,9 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../app/appContext';
+
+export function useIsForeground(): boolean {
+  const { lifecycle } = useServices();
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => lifecycle.subscribeToForeground(setIsForeground), [lifecycle]);
+  return isForeground;
+}
