@@ -10,6 +10,14 @@ export async function pressControl(name: string, role = 'button'): Promise<void>
   await act(async () => fireEvent.press(control));
 }
 
+/** A screen stays mounted, with its files, until its exit transition has ended. */
+export async function waitUntilUnmounted(text: string): Promise<void> {
+  // Comparing counts avoids formatting an element for each failed poll, which takes seconds.
+  await waitFor(() =>
+    expect(screen.queryAllByText(text, { includeHiddenElements: true }).length).toBe(0),
+  );
+}
+
 /** From Home to the camera. `reference` is a label of the Scale step. */
 export async function openCamera(mode: ScanMode = 'insect', reference = 'US coin'): Promise<void> {
   await pressControl(SCAN_TITLES[mode]);
@@ -40,7 +48,5 @@ export async function completeScan(
 ): Promise<void> {
   services.api.identifyRoute.respondWith(response);
   await startScan(mode);
-  await waitFor(() =>
-    expect(screen.queryByText('Taking a close look', { includeHiddenElements: true })).toBeNull(),
-  );
+  await waitUntilUnmounted('Taking a close look');
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { resetAboveHome } from '../../helpers/scan/resetAboveHome';
 import { useBackInterceptor } from '../../helpers/scan/useBackInterceptor';
 import { useHasCaptureScreen } from '../../helpers/scan/useHasCaptureScreen';
 import { useScanSubmission } from '../../helpers/scan/useScanSubmission';
@@ -15,8 +16,7 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
   const hasCaptureScreen = useHasCaptureScreen();
 
   function showResult(scan: Scan): void {
-    const params = { scan, imageUri: request.photo.uri };
-    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Result', params }] });
+    navigation.dispatch(resetAboveHome('Result', { scan, imageUri: request.photo.uri }));
   }
 
   const { state, isCostUnknown, grantConsent, cancelScan, retryScan } = useScanSubmission(

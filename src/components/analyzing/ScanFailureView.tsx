@@ -4,6 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useEntitlement } from '../../helpers/entitlement/useEntitlement';
 import { SCAN_TITLES } from '../../helpers/format/scanLabels';
+import { resetAboveHome } from '../../helpers/scan/resetAboveHome';
 import type { ScanFailure, ScanRequest } from '../../helpers/scan/submitScan';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
@@ -25,11 +26,7 @@ export function ScanFailureView({ request, failure, isCostUnknown, onRetry }: Pr
   const { setup, photo } = request;
   const { icon, title, detail, action } = getFailureMessage(failure, { canScan, isCostUnknown });
 
-  const retakePhoto = (): void =>
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Capture', params: { setup } }],
-    });
+  const retakePhoto = (): void => navigation.dispatch(resetAboveHome('Capture', { setup }));
   const openPaywall = (): void => navigation.navigate('Paywall', { origin: 'quota' });
   const actionButtons: Record<FailureAction, ReactElement> = {
     retry: <Button label="Retry" icon={RotateCw} onPress={onRetry} />,
