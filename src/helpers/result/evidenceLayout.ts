@@ -5,14 +5,17 @@ import { FRAME_INSET, getMinFrameHeight, listArrangements, type Slot } from './l
 import { getImageSize, getModelReadings, type ModelName } from './modelReadings';
 import { placeAnnotations, type PlacedAnnotation } from './placeAnnotations';
 import { placeImage } from './placeImage';
-import { buildRect, getArea, intersectRects } from './rectMath';
-import { getSubjectBounds } from './subjectBounds';
+import { buildRect, getArea, intersectRects, projectRect } from './rectMath';
+import { getFeatureBounds, getSubjectBounds } from './subjectBounds';
 
 const FRAME_ASPECT_RATIO = 1.12;
 const MAX_FRAME_HEIGHT = 420;
 const LABEL_SIZE = { width: 90, height: 40 };
 const MIN_SLOT_COUNT = 4;
 const ZOOM_ICON_SIZE = 28;
+
+/** A later crop candidate must beat an earlier one by this factor, so near ties are stable. */
+const MIN_SCORE_GAIN = 1.02;
 
 export type EvidenceLayout = {
   frame: Size;
@@ -26,25 +29,35 @@ export type EvidenceLayout = {
 
 type Crop = { imageRect: Rect; slots: Slot[] };
 
-/** A large subject is good, but a frame that the image does not fill is worse than a smaller one. */
-function scoreCrop({ imageRect }: Crop, frame: Size): number {
-  const coverage = getArea(intersectRects(imageRect, buildRect(frame))) / getArea(frame);
-  return imageRect.width * coverage ** 2;
+function getCoverage(rect: Rect, frame: Size): number {
+  return getArea(intersectRects(rect, buildRect(frame))) / getArea(frame);
+}
+
+/** Prefers a large subject, an image that fills the frame, and a visible reference. */
+function scoreCrop({ imageRect }: Crop, frame: Size, image: Size, reference: Rect | null): number {
+  const referenceCoverage = reference
+    ? getCoverage(projectRect(reference, image, imageRect), frame)
+    : 0;
+  return imageRect.width * getCoverage(imageRect, frame) ** 2 * (1 + referenceCoverage);
 }
 
 function chooseCrop(scan: Scan, frame: Size, label: Size, slotCount: number): Crop {
   const image = getImageSize(scan);
   const subject = getSubjectBounds(scan);
-  // The subject could be anywhere, so all of the image shows and no label covers it.
   if (!subject) {
-    return { imageRect: placeImage(image, buildRect(image), frame, buildRect(frame)), slots: [] };
+    // The subject could be anywhere, so all of the image shows and no label covers it.
+    const area = buildRect(frame);
+    return { imageRect: placeImage({ image, frame, subject: buildRect(image), area }), slots: [] };
   }
-  return listArrangements(frame, label, slotCount)
-    .map(({ slots, subjectArea }) => ({
+  const reference = getFeatureBounds(scan, 'reference');
+  const crops = listArrangements(frame, label, slotCount).flatMap(({ slots, subjectArea }) =>
+    [subject, reference ?? subject].map((focus) => ({
       slots,
-      imageRect: placeImage(image, subject, frame, subjectArea),
-    }))
-    .reduce((best, crop) => (scoreCrop(crop, frame) > scoreCrop(best, frame) ? crop : best));
+      imageRect: placeImage({ image, frame, subject, area: subjectArea, focus }),
+    })),
+  );
+  const getScore = (crop: Crop): number => scoreCrop(crop, frame, image, reference);
+  return crops.reduce((best, crop) => (getScore(crop) > getScore(best) * MIN_SCORE_GAIN ? crop : best));
 }
 
 function findFreeCorner(frame: Size, annotations: PlacedAnnotation[]): Rect | null {

@@ -1,43 +1,39 @@
 import type { Rect, Size } from '../../types/geometry';
-import { clampBetween } from './rectMath';
+import { getFitScale } from '../zoom/viewport';
+import { clampBetween, getCenter } from './rectMath';
 
 /** Points per pixel. Above it, a small subject only gets blurrier. */
 const MAX_SCALE = 1.5;
 
-type Range = { start: number; length: number };
-
-/** Centers the subject, then moves the image to cover the frame as far as `area` allows. */
-function getOffset(imageLength: number, frameLength: number, subject: Range, area: Range): number {
-  const minOffset = area.start - subject.start;
-  const maxOffset = minOffset + area.length - subject.length;
-  const coveringOffset = clampBetween((minOffset + maxOffset) / 2, frameLength - imageLength, 0);
-  return clampBetween(coveringOffset, minOffset, maxOffset);
-}
+type Placement = {
+  image: Size;
+  frame: Size;
+  /** In pixels of `image`. It always ends up inside `area`. */
+  subject: Rect;
+  /** In the frame's coordinates. */
+  area: Rect;
+  /** In pixels of `image`. It is centered in `area` as far as the other constraints allow. */
+  focus?: Rect;
+};
 
 /** Returns the rectangle of the whole image, in the frame, that zooms `subject` into `area`. */
-export function placeImage(image: Size, subject: Rect, frame: Size, area: Rect): Rect {
+export function placeImage({ image, frame, subject, area, focus = subject }: Placement): Rect {
   const coverScale = Math.max(frame.width / image.width, frame.height / image.height);
-  const scale = Math.min(
-    area.width / subject.width,
-    area.height / subject.height,
-    Math.max(MAX_SCALE, coverScale),
-  );
-  const width = image.width * scale;
-  const height = image.height * scale;
+  const scale = Math.min(getFitScale(subject, area), Math.max(MAX_SCALE, coverScale));
+
+  /** In rising priority: center the focus, cover the frame, keep the subject inside the area. */
+  function getOffset(axis: 'x' | 'y', length: keyof Size): number {
+    const centeringOffset = getCenter(area)[axis] - getCenter(focus)[axis] * scale;
+    const coveringOffset = clampBetween(centeringOffset, frame[length] - image[length] * scale, 0);
+    const minOffset = area[axis] - subject[axis] * scale;
+    const maxOffset = minOffset + area[length] - subject[length] * scale;
+    return clampBetween(coveringOffset, minOffset, maxOffset);
+  }
+
   return {
-    x: getOffset(
-      width,
-      frame.width,
-      { start: subject.x * scale, length: subject.width * scale },
-      { start: area.x, length: area.width },
-    ),
-    y: getOffset(
-      height,
-      frame.height,
-      { start: subject.y * scale, length: subject.height * scale },
-      { start: area.y, length: area.height },
-    ),
-    width,
-    height,
+    x: getOffset('x', 'width'),
+    y: getOffset('y', 'height'),
+    width: image.width * scale,
+    height: image.height * scale,
   };
 }

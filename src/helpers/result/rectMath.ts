@@ -1,9 +1,10 @@
 import type { Point, Rect, Size } from '../../types/geometry';
 import type { NormalizedBox } from '../../types/scan';
+import { clampValue } from '../zoom/viewport';
 
 /** Limits `value` to the range between the two bounds, which may be in either order. */
 export function clampBetween(value: number, boundA: number, boundB: number): number {
-  return Math.min(Math.max(value, Math.min(boundA, boundB)), Math.max(boundA, boundB));
+  return clampValue(value, Math.min(boundA, boundB), Math.max(boundA, boundB));
 }
 
 export function buildRect({ width, height }: Size): Rect {

@@ -14,28 +14,60 @@ import {
 const THUMBNAIL_ZOOM_OUT = 1.15;
 const MIN_THUMBNAIL_SIDE_PX = 160;
 
-/**
- * The boxes mark features, not the whole insect. This estimates how far the body reaches beyond
- * them, as a multiple of their longest side.
- */
-function getPaddingRatio(scan: Scan): number {
-  if (scan.mode === 'wings') return 0.06;
-  const hasBox = (label: BoxLabel): boolean =>
-    getModelReadings(scan).some(({ features }) => mergeBoxes(features, label, getImageSize(scan)));
-  if (hasBox('wings')) return hasBox('antennae') ? 0.04 : 0.3;
-  return hasBox('antennae') && hasBox('waist') ? 0.6 : 3;
+/** How far the subject may reach beyond its known parts, as a multiple of their longest side. */
+const PADDING_RATIOS = { wholeSubject: 0.05, wingless: 0.15, wingsOnly: 0.3, singleFeature: 3 };
+
+/** The abdomen ends up to this many antennae-to-waist distances behind the waist. */
+const ABDOMEN_LENGTH_RATIO = 2;
+
+/** The pixels that either model's boxes with `label` cover. */
+export function getFeatureBounds(scan: Scan, label: BoxLabel): Rect | null {
+  const image = getImageSize(scan);
+  return getBoundingRect(
+    getModelReadings(scan).flatMap(({ features }) => mergeBoxes(features, label, image) ?? []),
+  );
+}
+
+function padByRatio(rects: Rect[], ratio: number): Rect | null {
+  const bounds = getBoundingRect(rects);
+  return bounds && padRect(bounds, ratio * Math.max(bounds.width, bounds.height));
+}
+
+function estimateAbdomenTip(antennae: Rect, waist: Rect): Rect {
+  const head = getCenter(antennae);
+  const { x, y } = getCenter(waist);
+  return {
+    ...waist,
+    x: waist.x + (x - head.x) * ABDOMEN_LENGTH_RATIO,
+    y: waist.y + (y - head.y) * ABDOMEN_LENGTH_RATIO,
+  };
+}
+
+/** The boxes mark features, not the whole insect, so the fewer there are, the wider the margin. */
+function estimateInsectBounds(scan: Scan): Rect | null {
+  const antennae = getFeatureBounds(scan, 'antennae');
+  const waist = getFeatureBounds(scan, 'waist');
+  const wings = getFeatureBounds(scan, 'wings');
+  const rects = [antennae, waist, wings].filter((rect) => rect !== null);
+  if (wings && antennae) return padByRatio(rects, PADDING_RATIOS.wholeSubject);
+  if (wings) return padByRatio(rects, PADDING_RATIOS.wingsOnly);
+  if (antennae && waist) {
+    return padByRatio([...rects, estimateAbdomenTip(antennae, waist)], PADDING_RATIOS.wingless);
+  }
+  return padByRatio(rects, PADDING_RATIOS.singleFeature);
+}
+
+function getShedWingBounds(scan: Scan): Rect | null {
+  const rects = getModelReadings(scan)
+    .flatMap(({ features }) => buildAnnotations(scan, features))
+    .flatMap(({ kind, rect }) => (kind !== 'reference' && rect ? rect : []));
+  return padByRatio(rects, PADDING_RATIOS.wholeSubject);
 }
 
 /** The pixels that hold the subject according to either model. Null when neither located it. */
 export function getSubjectBounds(scan: Scan): Rect | null {
-  const bounds = getBoundingRect(
-    getModelReadings(scan)
-      .flatMap(({ features }) => buildAnnotations(scan, features))
-      .flatMap(({ kind, rect }) => (kind !== 'reference' && rect ? rect : [])),
-  );
-  if (!bounds) return null;
-  const padding = getPaddingRatio(scan) * Math.max(bounds.width, bounds.height);
-  return intersectRects(padRect(bounds, padding), buildRect(getImageSize(scan)));
+  const bounds = scan.mode === 'insect' ? estimateInsectBounds(scan) : getShedWingBounds(scan);
+  return bounds && intersectRects(bounds, buildRect(getImageSize(scan)));
 }
 
 /** A square of the image, in pixels, centered on the subject as far as the image allows. */
