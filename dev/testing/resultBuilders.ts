@@ -61,7 +61,7 @@ export function buildRuleScan(
 /** The scan of each sample photo, uncropped, by file name. */
 export function buildSampleScans(): [string, Scan][] {
   return manifest.map((entry) => {
-    const setup = scanSetupSchema.parse({ coinType: null, ...entry });
+    const setup = scanSetupSchema.parse(entry);
     const convert = (observation: unknown): FeatureSet =>
       convertObservation('fake-model', photoObservationSchema.parse(observation), {
         image: entry,

@@ -57,7 +57,9 @@ function chooseCrop(scan: Scan, frame: Size, label: Size, slotCount: number): Cr
     })),
   );
   const getScore = (crop: Crop): number => scoreCrop(crop, frame, image, reference);
-  return crops.reduce((best, crop) => (getScore(crop) > getScore(best) * MIN_SCORE_GAIN ? crop : best));
+  return crops.reduce((best, crop) =>
+    getScore(crop) > getScore(best) * MIN_SCORE_GAIN ? crop : best,
+  );
 }
 
 function findFreeCorner(frame: Size, annotations: PlacedAnnotation[]): Rect | null {
