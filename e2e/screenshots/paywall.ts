@@ -54,3 +54,8 @@ captureState('paywall-nothing-to-restore', async (context) => {
   await openPaywall(context);
   await context.page.getByRole('button', { name: 'Restore' }).click();
 });
+
+captureState('paywall-settings-subscriber', async ({ page, preview }) => {
+  await preview.openApp({ isPremium: true });
+  await page.getByRole('button', { name: 'Settings' }).click();
+});

@@ -6,6 +6,7 @@ import {
   pressButton,
   TRIAL_BUTTON,
 } from '../../../dev/testing/paywallSteps';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 describe('a purchase', () => {
   test('buys the selected plan', async () => {
@@ -46,6 +47,16 @@ describe('a purchase', () => {
 
     expect(screen.getByRole('heading', { name: 'Premium is on' })).toBeOnTheScreen();
     expect(screen.getByText('Renews on January 10, 2028 unless canceled')).toBeOnTheScreen();
+  });
+
+  test('continues with the scan that opened the paywall', async () => {
+    const { api } = await openQuotaPaywall();
+    api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
+    await pressButton(TRIAL_BUTTON);
+
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('heading', { name: 'Check wings' })).toBeOnTheScreen();
   });
 
   test.each([
@@ -144,6 +155,16 @@ describe('an unverified purchase', () => {
     await act(async () => lifecycle.enterForeground());
 
     expect(await screen.findByRole('heading', { name: 'Premium is on' })).toBeOnTheScreen();
+  });
+
+  test('is confirmed at the next launch', async () => {
+    const services = await purchaseDuringOutage();
+    services.api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
+
+    await renderApp({ services });
+    await pressButton('Check wings');
+
+    expect(await screen.findByRole('heading', { name: 'Check wings' })).toBeOnTheScreen();
   });
 });
 
