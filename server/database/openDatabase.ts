@@ -20,11 +20,17 @@ export function migrateDatabase(database: Database, migrations: string[]): void 
 
 /** `path` may be `:memory:`. Creates the file and its directory when they do not exist. */
 export function openDatabase(path: string): Database {
-  mkdirSync(dirname(path), { recursive: true });
-  const database = new Sqlite(path);
-  // A commit survives a process kill without an fsync on the request path.
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = NORMAL');
-  migrateDatabase(database, MIGRATIONS);
-  return database;
+  try {
+    mkdirSync(dirname(path), { recursive: true });
+    const database = new Sqlite(path);
+    // A commit survives a process kill without an fsync on the request path.
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = NORMAL');
+    migrateDatabase(database, MIGRATIONS);
+    return database;
+  } catch (error) {
+    throw new Error(`cannot open the database at ${path}: ${(error as Error).message}`, {
+      cause: error,
+    });
+  }
 }

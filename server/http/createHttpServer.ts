@@ -1,5 +1,4 @@
 import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { ServerLimits } from '../config/serverConfig';
 import { ApiError } from './ApiError';
 import { handleConnectionError, handleRequestError } from './errorHandlers';
@@ -18,7 +17,7 @@ function serializeError(error: FastifyError): { type: string; message: string; s
 
 /** Lets `close()` wait for requests in flight, but not for keep-alive or stalled connections. */
 function addGracefulShutdown(server: FastifyInstance, timeoutMs: number): void {
-  let shutdownTimer: NodeJS.Timeout | null = null;
+  let shutdownTimer: ReturnType<typeof setTimeout> | null = null;
   server.addHook('preClose', async () => {
     shutdownTimer = setTimeout(() => server.server.closeAllConnections(), timeoutMs);
   });

@@ -5,8 +5,11 @@ import type { VisionImage } from '../vision/visionModel';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** High enough that a second compression keeps wing veins. */
-export const JPEG_QUALITY = 90;
+/**
+ * The quality is high enough that a second compression keeps wing veins. Optimized Huffman tables
+ * would nearly double the time for a file about 1% smaller.
+ */
+export const JPEG_OPTIONS = { quality: 90, optimiseCoding: false };
 
 // The libvips operation cache would keep photos in memory after their response.
 sharp.cache(false);
@@ -33,8 +36,9 @@ export async function normalizeImage(upload: Buffer): Promise<VisionImage> {
   }
 
   const { data, info } = await image
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(throwInvalidImage);
-  return { jpegBase64: data.toString('base64'), width: info.width, height: info.height };
+  const jpegBase64 = Buffer.from(data.toString('base64'), 'ascii');
+  return { jpegBase64, width: info.width, height: info.height };
 }

@@ -1,15 +1,50 @@
 import Anthropic from '@anthropic-ai/sdk';
 import type { FeatureSet } from '../../src/types/scan';
 import { buildFeatureSet } from '../verdict/buildFeatureSet';
+import { encodeRequestBody, IMAGE_PLACEHOLDER } from './encodeRequestBody';
 import { buildScanPrompt, MODEL_INSTRUCTIONS } from './modelInstructions';
 import { OBSERVATION_JSON_SCHEMA, parseObservation } from './observationFormat';
 import {
   MAX_OUTPUT_TOKENS,
   ModelReplyError,
+  PROVIDER_FETCH_OPTIONS,
   type ProviderConfig,
   type VisionModel,
   type VisionRequest,
 } from './visionModel';
+
+function buildParams(
+  model: string,
+  request: VisionRequest,
+): Anthropic.MessageCreateParamsNonStreaming {
+  return {
+    model,
+    max_tokens: MAX_OUTPUT_TOKENS,
+    system: MODEL_INSTRUCTIONS,
+    output_config: {
+      effort: 'low',
+      format: { type: 'json_schema', schema: OBSERVATION_JSON_SCHEMA },
+    },
+    messages: [
+      {
+        role: 'user',
+        content: [
+          {
+            type: 'image',
+            source: {
+              type: 'base64',
+              media_type: 'image/jpeg',
+              data: IMAGE_PLACEHOLDER,
+            },
+            // Silent downscaling would displace every coordinate.
+            transformations: { oversized_image: 'error' },
+          },
+          { type: 'text', text: buildScanPrompt(request) },
+        ],
+      },
+    ],
+  };
+}
 
 export class AnthropicVisionModel implements VisionModel {
   readonly name: string;
@@ -23,6 +58,7 @@ export class AnthropicVisionModel implements VisionModel {
       apiKey,
       baseURL: baseUrl,
       maxRetries: 0,
+      fetchOptions: PROVIDER_FETCH_OPTIONS,
       webhookKey: null,
       logLevel: 'off',
       openTelemetry: false,
@@ -30,36 +66,9 @@ export class AnthropicVisionModel implements VisionModel {
   }
 
   async extractFeatures(request: VisionRequest, signal: AbortSignal): Promise<FeatureSet> {
-    const message = await this.client.messages.create(
-      {
-        model: this.name,
-        max_tokens: MAX_OUTPUT_TOKENS,
-        system: MODEL_INSTRUCTIONS,
-        output_config: {
-          effort: 'low',
-          format: { type: 'json_schema', schema: OBSERVATION_JSON_SCHEMA },
-        },
-        messages: [
-          {
-            role: 'user',
-            content: [
-              {
-                type: 'image',
-                source: {
-                  type: 'base64',
-                  media_type: 'image/jpeg',
-                  data: request.image.jpegBase64,
-                },
-                // Silent downscaling would displace every coordinate.
-                transformations: { oversized_image: 'error' },
-              },
-              { type: 'text', text: buildScanPrompt(request) },
-            ],
-          },
-        ],
-      },
-      { signal },
-    );
+    const params = buildParams(this.name, request);
+    const options = { ...encodeRequestBody(params, request.image), signal };
+    const message = await this.client.messages.create(params, options);
     if (message.stop_reason !== 'end_turn') {
       throw new ModelReplyError(message.stop_reason ?? 'no_stop_reason');
     }

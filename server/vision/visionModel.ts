@@ -4,8 +4,11 @@ import type { FeatureSet, ScanSetup } from '../../src/types/scan';
 /** Thinking tokens count toward this limit; the observation itself needs under 1,000. */
 export const MAX_OUTPUT_TOKENS = 4096;
 
-/** An upright JPEG without metadata. */
-export type VisionImage = Size & { jpegBase64: string };
+/** A photo never follows a redirect. With both options, fetch also skips a copy of the body. */
+export const PROVIDER_FETCH_OPTIONS = { redirect: 'error', window: null } as const;
+
+/** An upright JPEG without metadata, as the ASCII bytes of its base64 text. */
+export type VisionImage = Size & { jpegBase64: Buffer };
 
 export type VisionRequest = { image: VisionImage; setup: ScanSetup };
 

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { PhotoObservation } from '../../../server/vision/photoObservation';
 import { buildObservation } from '../observationBuilder';
@@ -17,7 +16,7 @@ export type ProviderReply = {
   isStalled?: boolean;
 };
 
-type ProviderRequest = { path: string; headers: IncomingHttpHeaders; body: Buffer };
+type ProviderRequest = { path: string; headers: IncomingHttpHeaders; chunks: Buffer[] };
 
 /** A successful response of `provider` whose output is `text`. */
 export function buildTextReply(provider: ProviderName, text: string): ProviderReply {
@@ -43,11 +42,12 @@ export class LoopbackProvider {
   replies: ProviderReply[] = [];
   readonly requests: ProviderRequest[] = [];
   private readonly server = createServer((request, response) => {
-    buffer(request).then(
-      (body) =>
-        this.sendReply({ path: request.url ?? '', headers: request.headers, body }, response),
-      () => response.destroy(),
-    );
+    const chunks: Buffer[] = [];
+    request.on('data', (chunk: Buffer) => chunks.push(chunk));
+    request.on('end', () => {
+      this.requests.push({ path: request.url ?? '', headers: request.headers, chunks });
+      void this.sendReply(response);
+    });
   });
 
   private constructor(readonly name: ProviderName) {
@@ -69,12 +69,15 @@ export class LoopbackProvider {
     this.replies = [{ ...buildTextReply(this.name, JSON.stringify(observation)), delayMs }];
   }
 
+  getBodyText(requestIndex: number): string {
+    return Buffer.concat(this.requests[requestIndex]?.chunks ?? []).toString();
+  }
+
   close(): void {
     this.server.close().closeAllConnections();
   }
 
-  private async sendReply(request: ProviderRequest, response: ServerResponse): Promise<void> {
-    this.requests.push(request);
+  private async sendReply(response: ServerResponse): Promise<void> {
     const reply = this.replies.length > 1 ? this.replies.shift() : this.replies[0];
     if (!reply) throw new Error(`loopback provider ${this.name} has no reply`);
     if (reply.delayMs) await sleep(reply.delayMs, null, { ref: false });

@@ -36,6 +36,10 @@ export async function fetchJson<Body>(url: string, init?: RequestInit): Promise<
   return { status: response.status, body: (await response.json()) as HttpResult<Body>['body'] };
 }
 
+export function buildJsonRequest(method: 'POST' | 'PUT', body: unknown): RequestInit {
+  return { method, headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+}
+
 export function postScan(
   serverUrl: string,
   fields: ScanFields,
