@@ -38,7 +38,7 @@ export const PRESSURE_MEANINGS: Record<Pressure, string> = {
   very_heavy:
     'Termites are common in your area. Check your home each spring and book a yearly inspection.',
   moderate_heavy:
-    'Termites often damage homes in your area. Check yours each spring and have it inspected every year or two.',
+    'Termites often damage homes here. Check yours each spring and book regular inspections.',
   slight_moderate:
     'Termites turn up in some neighborhoods here. Check your home once a year and keep wood off the soil.',
   none_slight:

@@ -27,7 +27,7 @@ export function CalendarIntro(): ReactElement {
             When do termites swarm near you?
           </AppText>
           <AppText variant="caption" color="onHeaderSecondary">
-            It depends on where you live. The calendar is always free.
+            Enter your ZIP code to find out. It’s always free.
           </AppText>
         </View>
         {!isLargeText && (
@@ -77,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.illustrationDisc,
   },
-  illustration: { width: '82%', height: '82%' },
+  illustration: { width: '92%', height: '92%' },
 }));

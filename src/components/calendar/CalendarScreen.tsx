@@ -26,7 +26,7 @@ export function CalendarScreen(): ReactElement {
           <Notice
             icon={House}
             title="Indoor swarms can happen in any month"
-            message="These are typical outdoor flights. If you see winged insects inside, check them whatever the date."
+            message="These months are for outdoor flights. Always check winged insects you find inside."
           />
         </>
       ) : (

@@ -1,10 +1,10 @@
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { describeSpeciesRow, formatMonthRanges } from '../../helpers/calendar/calendarText';
 import type { SpeciesRow } from '../../helpers/calendar/speciesRows';
 import { getYearFraction, MONTHS } from '../../helpers/calendar/swarmWindows';
-import { createThemedStyles } from '../../styles/theme';
+import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import type { MonthRange } from '../../types/zone';
 import { AppText } from '../common/AppText';
@@ -13,20 +13,25 @@ import { useBarStyles } from './barStyles';
 
 const MONTH_WIDTH_PERCENT = 100 / MONTHS.length;
 const MARKER_WIDTH = 3;
+/** The window width, at normal text size, that fits a name, its months and the note in one line. */
+const FULL_NOTE_MIN_WIDTH = 360;
 
 type Props = { row: SpeciesRow; now: Date };
 
 export function SpeciesTrack({ row, now }: Props): ReactElement {
   const styles = useStyles();
   const barStyles = useBarStyles();
+  const { fontScale } = useTheme();
+  const hasFullNote = useWindowDimensions().width / fontScale >= FULL_NOTE_MIN_WIDTH;
   const months = formatMonthRanges(row.ranges);
+  const absenceNote = hasFullNote ? `${months} · not in your zone` : 'Not in your zone';
   return (
     <View accessible role="img" aria-label={describeSpeciesRow(row)} style={styles.row}>
       <View style={styles.labels}>
         <View style={styles.name}>
           <AppText
             variant={row.isLocal ? 'label' : 'caption'}
-            color={row.isLocal ? 'textPrimary' : 'textSecondary'}
+            color={row.isLocal ? 'textPrimary' : 'textSecondary'} style={styles.text}
           >
             {row.commonName}
           </AppText>
@@ -40,7 +45,7 @@ export function SpeciesTrack({ row, now }: Props): ReactElement {
           )}
         </View>
         <AppText variant="footnote" color="textSecondary">
-          {row.isLocal ? months : `${months} · not in your zone`}
+          {row.isLocal ? months : absenceNote}
         </AppText>
       </View>
       <View style={styles.track}>
@@ -94,6 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: 6,
   },
+  text: { flexShrink: 1 },
   badge: { gap: 3, paddingHorizontal: 7, paddingVertical: 0 },
   track: { height: 14, flexDirection: 'row' },
   cell: { flex: 1, marginHorizontal: 1, borderRadius: 3, backgroundColor: colors.surfaceMuted },

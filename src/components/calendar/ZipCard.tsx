@@ -1,18 +1,20 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../helpers/app/appContext';
+import { useTheme } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card, useCardStyles } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
 import { ZipForm } from './ZipForm';
 
-const ACTION_MAX_FONT_SCALE = 1.3;
-
 /** The saved ZIP code and its place. A press turns it into the form. */
 export function ZipCard(): ReactElement {
   const cardStyles = useCardStyles();
+  const { isLargeText } = useTheme();
   const { location } = useStore(useStores().location);
   const [isEditing, setIsEditing] = useState(false);
 
@@ -24,6 +26,7 @@ export function ZipCard(): ReactElement {
     );
   }
   const place = location && `${location.city}, ${location.state}`;
+  const actionLabel = location ? 'Change' : 'Add';
   return (
     <Touchable
       label={location ? `Change ZIP code ${location.zip}, ${place}` : 'Add a ZIP code'}
@@ -34,11 +37,7 @@ export function ZipCard(): ReactElement {
         icon={MapPin}
         title={place ?? 'No ZIP code yet'}
         description={location ? `ZIP code ${location.zip}` : 'For swarm dates near you'}
-        trailing={
-          <AppText variant="headline" color="primary" maxFontScale={ACTION_MAX_FONT_SCALE}>
-            {location ? 'Change' : 'Add'}
-          </AppText>
-        }
+        trailing={isLargeText ? <Icon icon={Pencil} color="primary" size={24} /> : <AppText variant="headline" color="primary">{actionLabel}</AppText>}
       />
     </Touchable>
   );

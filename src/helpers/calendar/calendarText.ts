@@ -74,7 +74,7 @@ export function describeOutlook(outlook: SwarmOutlook): string {
   }
 }
 
-/** Names the species when its window is not the first of the year. */
+/** Names the month when the reminder's window is not the first of the year. */
 export function describeReminder(
   { speciesWindow }: NextReminder,
   windows: SpeciesWindow[],
@@ -82,5 +82,5 @@ export function describeReminder(
   const isFirstWindow = windows.every(({ startMonth }) => startMonth >= speciesWindow.startMonth);
   return isFirstWindow
     ? 'A week before swarms begin'
-    : `A week before the ${speciesWindow.commonName} window`;
+    : `A week before the ${getMonthName(speciesWindow.startMonth)} window`;
 }
