@@ -28,7 +28,8 @@ test('after the reminder has fired, the switch shows the date in the next year',
 
   await act(async () => lifecycle.enterForeground());
 
-  expect(screen.getByRole('switch', { name: 'Remind me on March 25, 2028' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Remind me on March 25' })).toBeChecked();
+  expect(screen.getByText('A week before the 2028 season')).toBeOnTheScreen();
 });
 
 test('a launch restores a reminder that a reboot dropped', async () => {

@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useServices, useStores } from '../../helpers/app/appContext';
-import { describeReminder, formatReminderDate } from '../../helpers/calendar/calendarText';
+import { describeReminder, formatMonthDay } from '../../helpers/calendar/calendarText';
 import { getNextReminder, getNotifiedSeasonYear } from '../../helpers/calendar/getNextReminder';
 import { useNow } from '../../helpers/calendar/useNow';
 import type { SpeciesWindow } from '../../types/zone';
@@ -42,9 +42,11 @@ export function ReminderCard({ windows }: Props): ReactElement | null {
         <SwitchRow
           icon={isDenied ? BellOff : Bell}
           tone={isDenied ? 'danger' : 'accent'}
-          title={`Remind me on ${formatReminderDate(nextReminder.fireAt, now)}`}
+          title={`Remind me on ${formatMonthDay(nextReminder.fireAt)}`}
           description={
-            isDenied ? 'Notifications off in Settings' : describeReminder(nextReminder, windows)
+            isDenied
+              ? 'Notifications off in Settings'
+              : describeReminder(nextReminder, windows, now)
           }
           isOn={record.isEnabled && failure === null}
           onChange={handleChange}

@@ -31,7 +31,8 @@ export function SpeciesTrack({ row, now }: Props): ReactElement {
         <View style={styles.name}>
           <AppText
             variant={row.isLocal ? 'label' : 'caption'}
-            color={row.isLocal ? 'textPrimary' : 'textSecondary'} style={styles.text}
+            color={row.isLocal ? 'textPrimary' : 'textSecondary'}
+            style={styles.text}
           >
             {row.commonName}
           </AppText>

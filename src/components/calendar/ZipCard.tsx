@@ -37,7 +37,15 @@ export function ZipCard(): ReactElement {
         icon={MapPin}
         title={place ?? 'No ZIP code yet'}
         description={location ? `ZIP code ${location.zip}` : 'For swarm dates near you'}
-        trailing={isLargeText ? <Icon icon={Pencil} color="primary" size={24} /> : <AppText variant="headline" color="primary">{actionLabel}</AppText>}
+        trailing={
+          isLargeText ? (
+            <Icon icon={Pencil} color="primary" size={24} />
+          ) : (
+            <AppText variant="headline" color="primary">
+              {actionLabel}
+            </AppText>
+          )
+        }
       />
     </Touchable>
   );

@@ -3,8 +3,9 @@ import {
   describeOutlook,
   describeSpeciesRow,
   formatMonthRanges,
-  formatReminderDate,
+  describeReminder,
 } from './calendarText';
+import { getNextReminder } from './getNextReminder';
 import { buildSpeciesRows } from './speciesRows';
 
 test('describeSpeciesRow names the night flight and the additional months', () => {
@@ -32,8 +33,15 @@ test('formatMonthRanges abbreviates ranges and single months', () => {
   expect(formatMonthRanges(ranges)).toBe('Jan–Feb, Dec');
 });
 
-test('formatReminderDate adds the year when it is not the current one', () => {
-  expect(formatReminderDate(new Date(2028, 2, 25), new Date(2027, 2, 26))).toBe('March 25, 2028');
+test.each([
+  ['2027-01-10', 'A week before swarms begin'],
+  ['2027-04-10', 'A week before the May window'],
+  ['2027-06-10', 'A week before the 2028 season'],
+])('describeReminder on %s is "%s"', (date, expected) => {
+  const windows = [...buildSpeciesWindows('eastern_sub'), ...buildSpeciesWindows('formosan')];
+  const now = new Date(date);
+
+  expect(describeReminder(getNextReminder(windows, now, null)!, windows, now)).toBe(expected);
 });
 
 test('describeOutlook says tomorrow when dayCount is 1', () => {

@@ -27,12 +27,6 @@ export function formatMonthDay(date: Date): string {
   return `${getMonthName(getMonthNumber(date))} ${date.getDate()}`;
 }
 
-/** "March 25", or "March 25, 2028" outside the year of `now`. */
-export function formatReminderDate(date: Date, now: Date): string {
-  const year = date.getFullYear();
-  return year === now.getFullYear() ? formatMonthDay(date) : `${formatMonthDay(date)}, ${year}`;
-}
-
 /** "Feb–May, Oct" */
 export function formatMonthRanges(ranges: MonthRange[]): string {
   return ranges
@@ -74,11 +68,13 @@ export function describeOutlook(outlook: SwarmOutlook): string {
   }
 }
 
-/** Names the month when the reminder's window is not the first of the year. */
+/** Names the season's year when it is a later one, and the month when earlier windows are skipped. */
 export function describeReminder(
-  { speciesWindow }: NextReminder,
+  { speciesWindow, seasonYear }: NextReminder,
   windows: SpeciesWindow[],
+  now: Date,
 ): string {
+  if (seasonYear > now.getFullYear()) return `A week before the ${seasonYear} season`;
   const isFirstWindow = windows.every(({ startMonth }) => startMonth >= speciesWindow.startMonth);
   return isFirstWindow
     ? 'A week before swarms begin'
