@@ -88,3 +88,9 @@ captureState('home-window-open', async (fixtures) => {
   await showZone(fixtures, '70112', { date: '2027-05-09T09:41' });
   await fixtures.page.getByRole('button', { name: 'Back' }).click();
 });
+
+captureState('settings-zip-form', async ({ page, preview }) => {
+  await preview.openApp();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Add a ZIP code' }).click();
+});

@@ -24,10 +24,10 @@ export function CalendarIntro(): ReactElement {
       <View style={styles.hero}>
         <View style={styles.heroText}>
           <AppText variant="title" color="onHeader" role="heading">
-            When do termites swarm near you?
+            Know your swarm season
           </AppText>
           <AppText variant="caption" color="onHeaderSecondary">
-            Enter your ZIP code to find out. It’s always free.
+            See when termites fly near you. It’s always free.
           </AppText>
         </View>
         {!isLargeText && (

@@ -24,7 +24,7 @@ const FAILURE_NOTICES: Partial<Record<ZipLookupStatus, ComponentProps<typeof Not
   server_error: {
     icon: CloudAlert,
     title: 'Our server didn’t answer',
-    message: 'The problem is on our side. Try again in a moment.',
+    message: 'It may be busy. Try again in a moment.',
   },
   save_failed: {
     title: 'Couldn’t save your ZIP code',
@@ -61,6 +61,8 @@ export function ZipForm({ submitLabel, onClose }: Props): ReactElement {
         onSubmitEditing={() => void submit(text)}
         error={FIELD_ERRORS[status]}
         inputMode="numeric"
+        // The iOS number pad has no return key; with this hint it gets a Go button.
+        enterKeyHint="go"
         autoComplete="postal-code"
         autoFocus={onClose !== undefined}
         style={styles.input}
