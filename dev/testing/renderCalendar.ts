@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createLocationStore } from '../../src/helpers/calendar/locationStore';
 import type { SavedLocation } from '../../src/types/zone';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -14,7 +14,7 @@ export async function createServicesWithLocation(location: SavedLocation): Promi
 export async function renderCalendar(location: SavedLocation | null): Promise<FakeServices> {
   const services = location ? await createServicesWithLocation(location) : createFakeServices();
   await renderApp({ services });
-  fireEvent.press(screen.getByRole('button', { name: 'Calendar, When they fly' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Calendar, When they fly' }));
   await screen.findByRole('heading', { name: 'Swarm calendar' });
   return services;
 }
