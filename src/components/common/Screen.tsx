@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -32,15 +32,27 @@ type Props = FrameProps & {
   /** Pinned below the content. With large text it scrolls too, to leave room for the content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
 };
 
-export function Screen({ hero, footer, contentStyle, children, ...frame }: Props): ReactElement {
+export function Screen({
+  hero,
+  footer,
+  contentStyle,
+  scrollRef,
+  children,
+  ...frame
+}: Props): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const isFooterPinned = Boolean(footer) && !isLargeText;
   return (
     <ScreenFrame {...frame}>
-      <ScrollView contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={styles.scrollContent}
+        keyboardShouldPersistTaps="handled"
+      >
         {hero}
         <View style={[styles.content, contentStyle]}>{children}</View>
         {!isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildChecklistEntry, buildEntryPhoto } from '../../../dev/testing/checklistBuilders';
+import { openChecklist, pressButton } from '../../../dev/testing/checklistSteps';
+import { createChecklistServices } from '../../../dev/testing/createChecklistServices';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { buildLocation } from '../../../dev/testing/zoneBuilders';
+import { encodeRecord } from '../../helpers/storage/recordCodec';
+import { signSchema } from '../../types/checklist';
+
+async function openExport(
+  services = createChecklistServices([buildChecklistEntry({ photos: [buildEntryPhoto()] })]),
+) {
+  await openChecklist(services);
+  await pressButton('Export for an inspector');
+  return services;
+}
+
+test('Home shows how many signs are checked', async () => {
+  await renderApp({ services: createChecklistServices([buildChecklistEntry()]) });
+
+  expect(screen.getByRole('button', { name: 'Checklist, 1 of 5' })).toBeOnTheScreen();
+});
+
+test('each sign shows its status and entry count', async () => {
+  await openChecklist(createChecklistServices([buildChecklistEntry(), buildChecklistEntry()]));
+
+  expect(screen.getByRole('button', { name: 'Mud tubes, Found, 2 entries' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Frass, Unchecked' })).toBeOnTheScreen();
+});
+
+test('five signs not found do not claim that the house is free of termites', async () => {
+  const entries = signSchema.options.map((sign) =>
+    buildChecklistEntry({ sign, status: 'not_found' }),
+  );
+
+  await openChecklist(createChecklistServices(entries));
+
+  expect(screen.getByText(/doesn’t rule them out/)).toBeOnTheScreen();
+});
+
+test('an unreadable entry is reported beside the readable ones', async () => {
+  const services = createChecklistServices([buildChecklistEntry()]);
+  services.storage.items.set('entry:corrupt', '{');
+
+  await openChecklist(services);
+
+  expect(screen.getByText('1 entry can’t be opened')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mud tubes, Found, 1 entry' })).toBeOnTheScreen();
+});
+
+describe('export', () => {
+  test('says what will be shared', async () => {
+    const services = createChecklistServices([buildChecklistEntry()]);
+    services.storage.items.set('location', encodeRecord(buildLocation({ zip: '70112' })));
+
+    await openExport(services);
+
+    expect(
+      screen.getByText('Today’s date, ZIP 70112, 1 entry and 4 signs not checked'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shares the summary with its photos', async () => {
+    const { sharing } = await openExport();
+
+    await pressButton('Share');
+
+    expect(sharing.sharedContents).toMatchObject([
+      {
+        message: expect.stringContaining('Location: North wall'),
+        attachments: [{ fileName: 'mud-tubes-north-wall-1.jpg' }],
+      },
+    ]);
+  });
+
+  test('attaches nothing when the photos switch is off', async () => {
+    const { sharing } = await openExport();
+    await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Attach photos' })));
+
+    await pressButton('Share');
+
+    expect(sharing.sharedContents).toMatchObject([{ attachments: [] }]);
+  });
+
+  test('reports a failure in the sheet', async () => {
+    const { sharing } = await openExport();
+    sharing.shouldFail = true;
+
+    await pressButton('Share');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t share the checklist/);
+  });
+
+  test('explains that an empty checklist has nothing to share', async () => {
+    await openExport(createChecklistServices());
+
+    expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
+  });
+});
