@@ -13,7 +13,7 @@ export async function settleVerification(
   getStatusCode: (error: unknown) => number | null,
 ): Promise<VerificationResult> {
   // Neither library accepts an abort signal for all of its requests.
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<VerificationResult>((resolve) => {
     timer = setTimeout(() => resolve({ status: 'unavailable', statusCode: null }), timeoutMs);
   });

@@ -6,7 +6,7 @@ import type { PhotoObservation, PixelBox, Segment } from '../vision/photoObserva
 const MAX_LENGTH = 1e6;
 
 /** The reference, as a length in the image and in reality. */
-export type ImageScale = { spanPx: number; spanMm: number };
+type ImageScale = { spanPx: number; spanMm: number };
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);

@@ -7,7 +7,7 @@ import { buildObservation } from '../observationBuilder';
 
 export type ProviderName = 'anthropic' | 'openai';
 
-export type ProviderReply = {
+type ProviderReply = {
   body: unknown;
   statusCode?: number;
   headers?: Record<string, string>;

@@ -10,7 +10,7 @@ export type HttpResult<Body> = { status: number; body: Partial<Body> & ErrorBody
 export type ScanFields = Record<string, Buffer | string | null | undefined>;
 
 /** Fields that `fields` lacks describe an insect beside a penny, from a new install. */
-export function buildScanForm(fields: ScanFields): FormData {
+function buildScanForm(fields: ScanFields): FormData {
   const defaults = { mode: 'insect', scaleRef: 'coin', coinType: 'penny', installId: randomUUID() };
   const form = new FormData();
   for (const [name, value] of Object.entries<ScanFields[string]>({ ...defaults, ...fields })) {

@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 
 const MAIN_PATH = join(__dirname, '../../../server/main.ts');
 
-export type ServerProcess = {
+type ServerProcess = {
   child: ChildProcess;
   /** Rejects with the output when the process exits first. */
   waitForUrl(): Promise<string>;
