@@ -16,7 +16,7 @@ export type ZipRecord = {
   longitude: number;
 };
 
-export type ZipTable = { findRecord(zip: string): ZipRecord | undefined };
+type ZipTable = { findRecord(zip: string): ZipRecord | undefined };
 
 /** Two decimals of a degree are about 1 km, finer than any bound in the zone rules. */
 export function formatZipRow(record: ZipRecord): string {

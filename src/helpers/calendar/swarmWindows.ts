@@ -16,7 +16,7 @@ export function getMonthNumber(date: Date): number {
   return date.getMonth() + 1;
 }
 
-export function includesMonth({ startMonth, endMonth }: MonthRange, month: number): boolean {
+function includesMonth({ startMonth, endMonth }: MonthRange, month: number): boolean {
   return startMonth <= month && month <= endMonth;
 }
 
