@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Swarmlens preview</title>
-    <link rel="icon" href="../../assets/illustrations/source/logo-mark.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./panel/panel.css" />
   </head>

@@ -1,7 +1,6 @@
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import { defineConfig } from 'vite';
-import { createApiProxy } from './apiProxy';
 
 const ROOT_DIRECTORY = import.meta.dirname;
 const SOURCE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx'];
@@ -22,7 +21,12 @@ export default defineConfig(({ command }) => ({
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
   server: {
     host: '127.0.0.1',
-    proxy: createApiProxy(`http://127.0.0.1:${process.env.PORT ?? 3000}`),
+    proxy: {
+      '/api/': {
+        target: `http://127.0.0.1:${process.env.PORT ?? 3000}`,
+        rewrite: (url) => url.replace('/api', ''),
+      },
+    },
   },
   build: {
     outDir: path.join(ROOT_DIRECTORY, '../../build/preview'),

@@ -1,5 +1,8 @@
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { FakeApi } from '../fakes/FakeApi';
+
+const FRAME_DURATION_MS = 16;
 
 configure({ asyncUtilTimeout: 5000 });
 
@@ -10,6 +13,14 @@ console.warn = (...values: unknown[]) => {
     printWarning(...values);
   }
 };
+
+// The preset ends each native animation on a timer outside `act`, so every screen transition
+// would log a warning.
+Object.assign(NativeModules.NativeAnimatedModule as object, {
+  startAnimatingNode(_id: number, _tag: number, _config: object, onEnd: (result: object) => void) {
+    setTimeout(() => void act(() => onEnd({ finished: true })), FRAME_DURATION_MS);
+  },
+});
 
 // The app can swallow the rejection of an unscripted request, so the test fails here too.
 afterEach(() => {

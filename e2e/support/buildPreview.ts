@@ -1,12 +1,8 @@
 import path from 'node:path';
 import { build } from 'vite';
 
-export const PREVIEW_BUILD_DIRECTORY = path.join(__dirname, '../../build/preview');
+export const VITE_CONFIG_PATH = path.join(__dirname, '../../dev/preview/vite.config.mts');
 
 export default async function buildPreview(): Promise<void> {
-  await build({
-    configFile: path.join(__dirname, '../../dev/preview/vite.config.mts'),
-    build: { outDir: PREVIEW_BUILD_DIRECTORY },
-    logLevel: 'error',
-  });
+  await build({ configFile: VITE_CONFIG_PATH, logLevel: 'error' });
 }

@@ -1,7 +1,6 @@
 import { preview } from 'vite';
-import { createApiProxy } from '../../dev/preview/apiProxy';
 import { buildDevServer } from '../../dev/server/buildDevServer';
-import { PREVIEW_BUILD_DIRECTORY } from './buildPreview';
+import { VITE_CONFIG_PATH } from './buildPreview';
 
 export type Servers = { serverUrl: string; previewUrl: string; close(): Promise<void> };
 
@@ -10,11 +9,11 @@ export async function startServers(): Promise<Servers> {
   const devServer = await buildDevServer({ databasePath: ':memory:' });
   const serverUrl = await devServer.listen({ host: '127.0.0.1', port: 0 });
   const previewServer = await preview({
-    configFile: false,
-    appType: 'mpa',
+    configFile: VITE_CONFIG_PATH,
     logLevel: 'silent',
-    build: { outDir: PREVIEW_BUILD_DIRECTORY },
-    preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(serverUrl) },
+    // Merged into the configured proxy, which the preview server inherits.
+    server: { proxy: { '/api/': { target: serverUrl } } },
+    preview: { port: 0 },
   });
   const previewUrl = previewServer.resolvedUrls?.local[0];
   if (!previewUrl) throw new Error('vite preview has no local URL');

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { API_PATH } from '../apiProxy';
+import { API_PATH } from '../apiPath';
 
 const RETRY_DELAY_MS = 1000;
 const serverStatusSchema = z.object({ isScripted: z.boolean() });

@@ -1,7 +1,7 @@
 import { createApi } from '../../../src/helpers/api/createApi';
 import type { Api } from '../../../src/types/api';
 import type { ScanScript } from '../../server/scanScript';
-import { API_PATH } from '../apiProxy';
+import { API_PATH } from '../apiPath';
 import type { PreviewSettings } from '../previewControls';
 import { fetchBlob } from './canvas';
 import type { IndexedDbPhotoFiles, SampleRegion } from './IndexedDbPhotoFiles';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { API_PATH } from '../apiProxy';
+import { API_PATH } from '../apiPath';
 import type { PreviewServices } from './createPreviewServices';
 
 const INSTALL_KEY = 'install';

@@ -1,0 +1,2 @@
+/** vite.config.mts proxies this path to the dev server, so the server needs no CORS. */
+export const API_PATH = '/api';
