@@ -31,6 +31,8 @@ type Props = FrameProps & {
   hero?: ReactNode;
   /** Pinned below the content. With large text it scrolls too, to leave room for the content. */
   footer?: ReactNode;
+  /** Sets a pinned footer apart from a long page that scrolls behind it. */
+  isFooterRaised?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
 };
@@ -38,6 +40,7 @@ type Props = FrameProps & {
 export function Screen({
   hero,
   footer,
+  isFooterRaised = false,
   contentStyle,
   scrollRef,
   children,
@@ -57,13 +60,23 @@ export function Screen({
         <View style={[styles.content, contentStyle]}>{children}</View>
         {!isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}
       </ScrollView>
-      {isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}
+      {isFooterPinned && (
+        <View style={isFooterRaised && styles.raisedFooter}>
+          <ScreenFooter>{footer}</ScreenFooter>
+        </View>
+      )}
     </ScreenFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
+  raisedFooter: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

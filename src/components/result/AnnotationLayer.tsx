@@ -32,7 +32,11 @@ type Props = { annotations: PlacedAnnotation[]; isVisible: boolean };
 export function AnnotationLayer({ annotations, isVisible }: Props): ReactElement {
   const opacity = useAnimatedTarget(isVisible ? 1 : 0, { durationMs: durationsMs.modelSwitch });
   return (
-    <Animated.View aria-hidden={!isVisible} style={[StyleSheet.absoluteFill, { opacity }]}>
+    <Animated.View
+      testID="annotation-layer"
+      aria-hidden={!isVisible}
+      style={[StyleSheet.absoluteFill, { opacity }]}
+    >
       {annotations.map((annotation, index) => (
         <FadingAnnotation key={index} annotation={annotation} index={index} />
       ))}

@@ -16,7 +16,7 @@ import { AppText } from '../common/AppText';
 export const LABEL_MAX_FONT_SCALE = 1.2;
 
 /** A dark line inside a light halo shows on any photo. */
-const LINE_WIDTH = 1.5;
+const LINE_WIDTH = 2;
 const HALO_WIDTH = 1;
 const STROKE_WIDTH = LINE_WIDTH + 2 * HALO_WIDTH;
 

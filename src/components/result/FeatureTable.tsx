@@ -113,7 +113,12 @@ export function FeatureTable({ scan }: { scan: Scan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  glyphHeader: { width: GLYPH_COLUMN_WIDTH, alignItems: 'center' },
+  // "Termite" is slightly wider than its column.
+  glyphHeader: {
+    width: GLYPH_COLUMN_WIDTH + 2 * spacing.xs,
+    marginHorizontal: -spacing.xs,
+    alignItems: 'center',
+  },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

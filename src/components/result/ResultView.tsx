@@ -78,6 +78,7 @@ export function ResultView({
           areActionsPinned && actions
         )
       }
+      isFooterRaised
       contentStyle={styles.content}
     >
       {tipCard}
@@ -100,4 +101,4 @@ export function ResultView({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingBottom: spacing.lg } });

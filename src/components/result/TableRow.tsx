@@ -5,8 +5,8 @@ import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 
-export const GLYPH_COLUMN_WIDTH = 42;
-const MODEL_COLUMN_WIDTH = 76;
+export const GLYPH_COLUMN_WIDTH = 40;
+const MODEL_COLUMN_WIDTH = 80;
 
 type Props = {
   title?: string;

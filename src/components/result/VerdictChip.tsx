@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from '../../helpers/animation/reducedMotion';
 import { useAnimatedTarget } from '../../helpers/animation/useAnimatedTarget';
 import { VERDICT_LABELS } from '../../helpers/format/scanLabels';
-import { useIsNarrow } from '../../helpers/result/useIsNarrow';
+import { MIN_REGULAR_WIDTH } from '../../helpers/result/useIsNarrow';
 import { useTheme } from '../../styles/theme';
 import { durationsMs, radii, sizes, spacing } from '../../styles/tokens';
 import { TONES } from '../../styles/tones';
@@ -12,12 +12,12 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { VERDICT_APPEARANCES } from '../common/verdictAppearance';
 
-/** The longest word must fit on the narrowest phone. */
-const MAX_FONT_SCALE = 1.4;
+/** The verdict stays on one line. At its base size it already exceeds body text at 200%. */
+const MAX_FONT_SCALE = 1.3;
 
 export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isSmallPhone = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const isMotionReduced = useReducedMotion();
   const opacity = useAnimatedTarget(1, { durationMs: durationsMs.verdict, initialValue: 0 });
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });
@@ -27,17 +27,17 @@ export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
     <Animated.View
       style={[
         styles.chip,
-        isNarrow && styles.narrowChip,
+        isSmallPhone && styles.compactChip,
         { backgroundColor: colors[fill], opacity },
         !isMotionReduced && { transform: [{ scale }] },
       ]}
     >
-      <Icon icon={icon} color={content} size={30} strokeWidth={2.2} />
+      <Icon icon={icon} color={content} size={isSmallPhone ? 26 : 30} strokeWidth={2.2} />
       <AppText
         variant="verdict"
         role="heading"
         color={content}
-        maxFontScale={MAX_FONT_SCALE}
+        maxFontScale={isSmallPhone ? 1 : MAX_FONT_SCALE}
         isCentered
         style={styles.label}
       >
@@ -56,10 +56,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.xxl,
-    paddingRight: spacing.xxxl,
+    paddingRight: 28,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
   },
-  narrowChip: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xl },
+  compactChip: { gap: spacing.sm, paddingLeft: 14, paddingRight: spacing.lg },
   label: { flexShrink: 1 },
 });

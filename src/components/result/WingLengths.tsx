@@ -67,14 +67,12 @@ const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
   card: { gap: spacing.md },
   wing: { gap: spacing.xs },
   row: {
-    flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
     columnGap: spacing.sm,
   },
-  name: { minWidth: isLargeText ? 0 : 50 * fontScale },
-  length: { minWidth: isLargeText ? 0 : 96 * fontScale, textAlign: 'right' },
+  name: { minWidth: 50 * fontScale },
+  length: { minWidth: 96 * fontScale, textAlign: isLargeText ? 'left' : 'right' },
   track: {
     flexGrow: 1,
     height: 14,

@@ -33,11 +33,6 @@ export const MODE_FEATURE_NAMES: Record<ScanMode, readonly FeatureName[]> = {
   wings: ['wings', 'wingShape'],
 };
 
-/** For example "12.5 mm (0.49 in)". */
-export function formatLengthWithInches(lengthMm: number): string {
-  return `${formatMillimeters(lengthMm)} (${formatInches(lengthMm)})`;
-}
-
 function describeMeasuredSpan(mode: ScanMode, features: FeatureSet): string {
   if (mode === 'wings') return features.wingCount === 1 ? 'base to tip' : 'longest wing';
   const hasWings = features.wings !== 'unseen' || features.wingShape !== 'unseen';

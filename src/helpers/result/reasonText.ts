@@ -1,14 +1,16 @@
 import type { FeatureSet, ReasonCode, Scan } from '../../types/scan';
-import { formatLengthWithInches } from './featureText';
+import { formatMillimeters } from '../format/formatLength';
 import { getModelReadings, type ModelReading } from './modelReadings';
 import { getReferenceNoun } from './tipText';
 
-export type ReasonText = { title: string; explanation: string };
+const BOTH_MODELS = 'Both models';
+
+type ReasonText = { title: string; explanation: string };
 
 /** "Both models", one model's name, or null when `predicate` holds for neither. */
 function nameModels(scan: Scan, predicate: (features: FeatureSet) => boolean): string | null {
   const readings = getModelReadings(scan).filter(({ features }) => predicate(features));
-  return readings.length > 1 ? 'Both models' : (readings[0]?.name ?? null);
+  return readings.length > 1 ? BOTH_MODELS : (readings[0]?.name ?? null);
 }
 
 function describeEachModel(scan: Scan, describe: (reading: ModelReading) => string | null): string {
@@ -25,16 +27,20 @@ function describeCalls(scan: Scan): string {
 
 function describeLengths(scan: Scan): string {
   return describeEachModel(scan, ({ name, features: { lengthMm } }) =>
-    lengthMm === null ? null : `${name} measured ${formatLengthWithInches(lengthMm)}`,
+    lengthMm === null ? null : `${name} measured about ${formatMillimeters(lengthMm)}`,
   );
 }
 
 function describeSubjects(scan: Scan): string {
   const otherInsectModels = nameModels(scan, ({ subjectType }) => subjectType === 'other_insect');
   const noSubjectModels = nameModels(scan, ({ subjectType }) => subjectType === 'none');
+  const noSubjectText =
+    noSubjectModels === BOTH_MODELS
+      ? 'Neither model found an insect or wings in the photo.'
+      : `${noSubjectModels} found no insect or wings in the photo.`;
   return [
     otherInsectModels && `${otherInsectModels} saw signs of a different kind of insect.`,
-    noSubjectModels && `${noSubjectModels} found no insect or wings in the photo.`,
+    noSubjectModels && noSubjectText,
   ]
     .filter(Boolean)
     .join(' ');
@@ -59,7 +65,7 @@ const REASON_TEXTS: Record<ReasonCode, (scan: Scan) => ReasonText> = {
   }),
   length_below_minimum: (scan) => ({
     title: 'It may be too small',
-    explanation: `${describeLengths(scan)}. Under 4 mm, other insects look too much alike.`,
+    explanation: `${describeLengths(scan)}. Under 4 mm, it could be another insect.`,
   }),
   length_above_maximum: (scan) => ({
     title: 'It may be too large',

@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import type { Scan, ScanMode } from '../../types/scan';
 import type { ShareContent } from '../../types/services';
+import { formatInches, formatMillimeters } from '../format/formatLength';
 import { DISCLAIMER, MODE_LABELS, VERDICT_LABELS } from '../format/scanLabels';
 import {
   CALL_LABELS,
   FEATURE_LABELS,
   FEATURE_VALUE_LABELS,
-  formatLengthWithInches,
   MODE_FEATURE_NAMES,
 } from './featureText';
 import { getModelColumns, type ModelColumn } from './modelReadings';
@@ -16,6 +16,10 @@ import { getReferenceNoun } from './tipText';
 /** For example "January 10, 2027 at 12:00 PM", in local time. */
 export function formatScanDate({ createdAt }: Scan): string {
   return format(createdAt, "MMMM d, yyyy 'at' h:mm a");
+}
+
+function formatLengthWithInches(lengthMm: number): string {
+  return `${formatMillimeters(lengthMm)} (${formatInches(lengthMm)})`;
 }
 
 function describeModel({ name, features }: ModelColumn, mode: ScanMode): string {

@@ -2,7 +2,7 @@ import type { Scan, ScanSetup } from '../../types/scan';
 import { getTipCode, TIP_TEXTS, type TipCode } from '../../types/tip';
 import { getModelReadings } from './modelReadings';
 
-export type Tip = { code: TipCode; title: string; instruction: string };
+type Tip = { code: TipCode; title: string; instruction: string };
 
 /** The reference as a sentence names it, for example "penny" or "ruler". */
 export function getReferenceNoun({ scaleRef, coinType }: ScanSetup): string {

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useServices } from '../app/appContext';
 
-const MIN_REGULAR_WIDTH = 375;
+export const MIN_REGULAR_WIDTH = 375;
 
 /** Whether the window, relative to the text size, is too narrow for the widest rows. */
 export function useIsNarrow(): boolean {

@@ -1,7 +1,7 @@
 import type { Scan, ScanMode } from '../../types/scan';
 import { describeReason } from './reasonText';
 
-export type VerdictSummary = { headline: string; message: string };
+type VerdictSummary = { headline: string; message: string };
 
 const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, string>> = {
   TERMITE: {
@@ -12,7 +12,7 @@ const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, stri
   },
   FLYING_ANT: {
     insect: 'This one looks like a flying ant, not a termite swarmer.',
-    wings: 'These wings differ in size, like an ant’s. A termite’s wings are all the same size.',
+    wings: 'These wings differ in size, like an ant’s.\nA termite’s wings are all the same size.',
   },
 };
 
@@ -32,10 +32,10 @@ export function summarizeVerdict(scan: Scan): VerdictSummary {
   const [reasonCode] = reasonCodes;
   if (reasonCode && reasonCodes.length === 1) {
     const { title, explanation } = describeReason(reasonCode, scan);
-    return { headline: title, message: `${explanation} ${getClosingSentence(scan)}` };
+    return { headline: title, message: `${explanation}\n${getClosingSentence(scan)}` };
   }
   return {
     headline: `${reasonCodes.length} things got in the way`,
-    message: `They’re all listed below, so one new photo can cover them. ${getClosingSentence(scan)}`,
+    message: `The tips below cover them all in one new photo.\n${getClosingSentence(scan)}`,
   };
 }
