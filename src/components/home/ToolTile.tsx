@@ -24,14 +24,18 @@ export function ToolTile({ icon, title, caption, captionAccessory, onPress }: Pr
     <Touchable
       label={`${title}, ${caption}`}
       onPress={onPress}
-      style={[cardStyles.surface, styles.tile]}
+      style={[cardStyles.surface, styles.tile, isNarrow && styles.narrowTile]}
     >
       <IconTile icon={icon} size={isNarrow ? 30 : 40} />
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
         <View style={styles.caption}>
           {captionAccessory}
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant={isNarrow ? 'footnote' : 'caption'}
+            color="textSecondary"
+            style={styles.captionText}
+          >
             {caption}
           </AppText>
         </View>
@@ -51,6 +55,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  narrowTile: { gap: spacing.sm, paddingLeft: 10 },
   text: { flex: 1 },
+  captionText: { flexShrink: 1 },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
 });

@@ -1,17 +1,18 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useStores } from '../../helpers/app/appContext';
+import { useServices, useStores } from '../../helpers/app/appContext';
 import { clearAllData } from '../../helpers/app/appStores';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListRow } from '../common/ListRow';
 
 export function ClearDataRow(): ReactElement {
+  const services = useServices();
   const stores = useStores();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmClear(): void {
     setIsConfirming(false);
-    clearAllData(stores).then(
+    clearAllData(stores, services).then(
       () => stores.toast.show('Your data was cleared.'),
       () => stores.toast.show('Some data couldn’t be cleared. Try again.'),
     );

@@ -56,12 +56,13 @@ export async function synchronizeStores(stores: AppStores): Promise<void> {
 }
 
 /** Keeps the install ID and the entitlement, so the free count and Premium stay. */
-export async function clearAllData(stores: AppStores): Promise<void> {
+export async function clearAllData(stores: AppStores, { photoFiles }: AppServices): Promise<void> {
   await stores.reminder.clear();
   await Promise.all([
     stores.checklist.clear(),
     stores.consent.clear(),
     stores.history.clear(),
     stores.location.clear(),
+    photoFiles.clearTemporaryFiles(),
   ]);
 }
