@@ -2,7 +2,8 @@ import type { Sign } from './checklist';
 import type { LocalPhoto } from './photo';
 import type { Scan, ScanMode, ScanSetup } from './scan';
 
-export type PaywallOrigin = 'quota' | 'history' | 'save' | 'settings';
+/** `upload` is a photo that the server refused for quota. It waits beneath the paywall. */
+export type PaywallOrigin = 'quota' | 'upload' | 'history' | 'save' | 'settings';
 
 export type RouteParams = {
   Home: undefined;

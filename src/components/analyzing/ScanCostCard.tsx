@@ -23,7 +23,7 @@ export function ScanCostCard({ failure, isCostUnknown }: Props): ReactElement | 
     if (isCostUnknown) {
       return {
         title: 'Retrying now won’t count twice',
-        description: 'This photo uses one free check at most.',
+        description: 'If the last try went through, you get its answer.',
       };
     }
     return {

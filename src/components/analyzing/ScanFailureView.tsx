@@ -27,7 +27,7 @@ export function ScanFailureView({ request, failure, isCostUnknown, onRetry }: Pr
   const { icon, title, detail, action } = getFailureMessage(failure, { canScan, isCostUnknown });
 
   const retakePhoto = (): void => navigation.dispatch(resetAboveHome('Capture', { setup }));
-  const openPaywall = (): void => navigation.navigate('Paywall', { origin: 'quota' });
+  const openPaywall = (): void => navigation.navigate('Paywall', { origin: 'upload' });
   const actionButtons: Record<FailureAction, ReactElement> = {
     retry: <Button label="Retry" icon={RotateCw} onPress={onRetry} />,
     retake: <Button label="Take a new photo" icon={Camera} onPress={retakePhoto} />,

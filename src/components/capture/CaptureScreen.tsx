@@ -4,7 +4,7 @@ import { INITIAL_CAMERA_ZOOM } from '../../helpers/capture/cameraZoom';
 import { useCameraPermission } from '../../helpers/capture/useCameraPermission';
 import { useCaptureFlow } from '../../helpers/capture/useCaptureFlow';
 import { SCAN_TITLES } from '../../helpers/format/scanLabels';
-import { useBackInterceptor } from '../../helpers/scan/useBackInterceptor';
+import { useBackInterceptor } from '../../helpers/navigation/useBackInterceptor';
 import { ScreenFrame } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ThemeProvider } from '../common/ThemeProvider';
@@ -41,7 +41,13 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       title={SCAN_TITLES[setup.mode]}
       leadingAction={isPastCamera ? 'back' : 'close'}
       onLeadingPress={isPastCamera ? returnToCamera : () => navigation.popToTop()}
-      trailing={<ReferenceChip setup={setup} onPress={changeReference} />}
+      trailing={
+        <ReferenceChip
+          setup={setup}
+          isDisabled={state.status === 'rendering'}
+          onPress={changeReference}
+        />
+      }
     />
   );
 

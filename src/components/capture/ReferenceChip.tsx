@@ -8,13 +8,18 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { ReferenceImage } from '../scale/ReferenceImage';
 
-type Props = { setup: ScanSetup; onPress: () => void };
+type Props = { setup: ScanSetup; isDisabled: boolean; onPress: () => void };
 
-export function ReferenceChip({ setup, onPress }: Props): ReactElement {
+export function ReferenceChip({ setup, isDisabled, onPress }: Props): ReactElement {
   const styles = useStyles();
   const label = getReferenceLabel(setup);
   return (
-    <Touchable label={`Change reference, ${label}`} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={`Change reference, ${label}`}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={styles.chip}>
         <ReferenceImage scaleRef={setup.scaleRef} coinType={setup.coinType} size={24} />
         <AppText variant="label" maxFontScale={1}>

@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../helpers/app/appContext';
 import { useEntitlement } from '../../helpers/entitlement/useEntitlement';
+import { useBackInterceptor } from '../../helpers/navigation/useBackInterceptor';
 import type { ScreenProps } from '../screenProps';
 import { OfferView } from './OfferView';
 import { PendingView } from './PendingView';
@@ -15,21 +16,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   // Local state, because the stores never report that a pending purchase was declined.
   const [isPending, setIsPending] = useState(false);
 
-  const closePaywall = useCallback(() => {
-    if (origin === 'save' || origin === 'settings') navigation.pop();
-    else navigation.popToTop();
-  }, [navigation, origin]);
-
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        // Android's back button dispatches GO_BACK; closePaywall does not.
-        if (event.data.action.type !== 'GO_BACK') return;
-        event.preventDefault();
-        closePaywall();
-      }),
-    [navigation, closePaywall],
-  );
+  function closePaywall(): void {
+    if (origin === 'quota' || origin === 'history') navigation.popToTop();
+    else navigation.pop();
+  }
+  useBackInterceptor(true, closePaywall);
 
   function resumeTask(): void {
     if (resumeMode) navigation.replace('Scale', { mode: resumeMode });

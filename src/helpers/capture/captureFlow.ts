@@ -17,7 +17,7 @@ import { MIN_PHOTO_SIDE_PX, renderUpload } from './renderUpload';
 
 export type CaptureFlow = StoreApi<CaptureState> & {
   /** Returns whether the current state had a transition for `event`. */
-  sendEvent(event: CaptureEvent): boolean;
+  sendEvent: (event: CaptureEvent) => boolean;
   takePhoto(camera: CameraHandle, viewSize: Size): Promise<void>;
   pickPhoto(): Promise<void>;
   /** Renders the cropped draft. The caller owns the returned temporary file. */

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { ApiResult } from '../../types/api';
 import type { Scan } from '../../types/scan';
 import { useServices, useStores } from '../app/appContext';
 import { hasUnknownCost, submitScan, type ScanFailure, type ScanRequest } from './submitScan';
@@ -32,16 +33,14 @@ export function useScanSubmission(
   const [isCostUnknown, setIsCostUnknown] = useState(false);
   const ownsPhotoRef = useRef(true);
 
-  const checkPreconditions = useEffectEvent(async (signal: AbortSignal) => {
-    const isConnected = await services.network.isConnected();
+  const handleConnection = useEffectEvent((isConnected: boolean, signal: AbortSignal) => {
     if (signal.aborted) return;
     const { hasConsent } = stores.consent.getState();
     if (isConnected) setState({ status: hasConsent ? 'uploading' : 'awaiting_consent' });
     else setState({ status: 'failed', failure: 'offline' });
   });
 
-  const uploadPhoto = useEffectEvent(async (signal: AbortSignal) => {
-    const result = await submitScan(services, stores, request, signal);
+  const handleResult = useEffectEvent((result: ApiResult<Scan>, signal: AbortSignal) => {
     if (!result.ok && hasUnknownCost(result.failure)) setIsCostUnknown(true);
     if (signal.aborted) return;
     if (result.ok) {
@@ -56,10 +55,16 @@ export function useScanSubmission(
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
-    if (status === 'connecting') void checkPreconditions(controller.signal);
-    if (status === 'uploading') void uploadPhoto(controller.signal);
+    const { signal } = controller;
+    if (status === 'connecting') {
+      void services.network.isConnected().then((result) => handleConnection(result, signal));
+    } else if (status === 'uploading') {
+      void submitScan(services, stores, request, signal).then((result) =>
+        handleResult(result, signal),
+      );
+    }
     return () => controller.abort();
-  }, [isFocused, status]);
+  }, [isFocused, request, services, status, stores]);
 
   const { uri } = request.photo;
   useEffect(
