@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useEntitlement } from '../../helpers/entitlement/useEntitlement';
 import { SCAN_TITLES } from '../../helpers/format/scanLabels';
 import type { ScanRequest } from '../../helpers/scan/submitScan';
+import { useTheme } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { IconTile } from '../common/IconTile';
@@ -23,9 +24,16 @@ type Props = { request: ScanRequest; isAwaitingConsent: boolean; onCancel: () =>
 
 export function ScanProgress({ request, isAwaitingConsent, onCancel }: Props): ReactElement {
   const { isPremium } = useEntitlement();
+  // With large text, Cancel scrolls out of view, so the header offers it too.
+  const { isLargeText } = useTheme();
   return (
     <ScanStatusLayout
-      header={<ScreenHeader title={SCAN_TITLES[request.setup.mode]} leadingAction="none" />}
+      header={
+        <ScreenHeader
+          title={SCAN_TITLES[request.setup.mode]}
+          leadingAction={isLargeText ? 'close' : 'none'}
+        />
+      }
       photoUri={request.photo.uri}
       badge={
         isAwaitingConsent ? (
@@ -41,9 +49,7 @@ export function ScanProgress({ request, isAwaitingConsent, onCancel }: Props): R
         <ListRow
           icon={Timer}
           title="Up to 30 seconds"
-          description={
-            isPremium ? 'You can cancel at any time' : 'Only a finished answer uses a check'
-          }
+          description={isPremium ? 'You can cancel at any time' : 'Only an answer uses a check'}
         />
         <ListRow
           icon={ShieldCheck}

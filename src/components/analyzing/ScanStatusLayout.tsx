@@ -3,14 +3,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../helpers/accessibility/useAnnouncement';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
-import { PageTitle } from '../common/PageTitle';
+import { useIsShortWindow } from '../../styles/useIsShortWindow';
+import { AppText } from '../common/AppText';
 import { PhotoImage } from '../common/PhotoImage';
 import { Screen } from '../common/Screen';
 
 export const STATUS_BADGE_SIZE = 62;
 
 const BADGE_RING_WIDTH = 7;
-const MIN_PHOTO_HEIGHT_FRACTION = 0.2;
+const MIN_PHOTO_HEIGHT_FRACTION = 0.17;
 
 type Props = {
   header: ReactNode;
@@ -27,6 +28,7 @@ type Props = {
 export function ScanStatusLayout(props: Props): ReactElement {
   const { header, photoUri, badge, title, detail, footer, children } = props;
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const { width, height } = useWindowDimensions();
   useAnnouncement(`${title}. ${detail}`);
   return (
@@ -36,13 +38,25 @@ export function ScanStatusLayout(props: Props): ReactElement {
         style={[styles.photo, { minHeight: height * MIN_PHOTO_HEIGHT_FRACTION, maxHeight: width }]}
       />
       <View style={styles.badge}>{badge}</View>
-      <PageTitle title={title} subtitle={detail} isCentered />
-      <View style={styles.rows}>{children}</View>
+      <View style={styles.text}>
+        <AppText variant={isShort ? 'title' : 'display'} role="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText
+          variant={isShort ? 'caption' : 'body'}
+          color="textSecondary"
+          isCentered
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+      </View>
+      {children}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   photo: { flexGrow: 1, borderRadius: radii.photo },
   badge: {
     alignSelf: 'center',
@@ -55,5 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.background,
   },
-  rows: { marginTop: spacing.sm },
+  text: { gap: spacing.xs, marginBottom: spacing.xs },
+  detail: { paddingHorizontal: isLargeText ? 0 : spacing.lg },
 }));

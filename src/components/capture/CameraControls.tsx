@@ -2,16 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { useIsShortWindow } from '../../styles/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
-
-const TALL_WINDOW_HEIGHT = 750;
 
 type SideControlProps = { icon: LucideIcon; label: string; isOn?: boolean; onPress: () => void };
 
@@ -50,7 +49,7 @@ export function CameraControls(props: Props): ReactElement {
   const { isReady, isBusy, hasTorch, isTorchOn, onToggleTorch, onShutter, onPickPhoto } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const padding = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? spacing.xxl : spacing.md;
+  const padding = useIsShortWindow() ? spacing.md : spacing.xxl;
   return (
     <View style={[styles.row, { paddingTop: padding, paddingBottom: padding + insets.bottom }]}>
       <View style={styles.side}>

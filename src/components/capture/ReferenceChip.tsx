@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getReferenceLabel } from '../../helpers/format/scanLabels';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
+import { useIsNarrowWindow } from '../../styles/useIsNarrowWindow';
 import type { ScanSetup } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -12,6 +13,7 @@ type Props = { setup: ScanSetup; isDisabled: boolean; onPress: () => void };
 
 export function ReferenceChip({ setup, isDisabled, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const label = getReferenceLabel(setup);
   return (
     <Touchable
@@ -20,11 +22,13 @@ export function ReferenceChip({ setup, isDisabled, onPress }: Props): ReactEleme
       onPress={onPress}
       style={styles.target}
     >
-      <View style={styles.chip}>
+      <View style={[styles.chip, isNarrow && styles.imageOnly]}>
         <ReferenceImage scaleRef={setup.scaleRef} coinType={setup.coinType} size={24} />
-        <AppText variant="label" maxFontScale={1}>
-          {setup.scaleRef === 'mm_card' ? 'Card' : label}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="label" maxFontScale={1} style={styles.label}>
+            {setup.scaleRef === 'mm_card' ? 'Card' : label}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -37,9 +41,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     padding: 6,
-    paddingLeft: spacing.sm,
-    paddingRight: 10,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
+  imageOnly: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  label: { marginRight: 2 },
 }));

@@ -25,6 +25,13 @@ const REQUIRED_FEATURES: Record<ScanMode, { feature: FeatureName; label: string 
   ],
 };
 
+/** The same list as one sentence, for a window without room for the card. */
+export function describeRequiredDetails(setup: ScanSetup): string {
+  const featureLabels = REQUIRED_FEATURES[setup.mode].map(({ label }) => label);
+  const details = `${featureLabels.join(', ')} and ${getReferenceLabel(setup)}`;
+  return `Must show ${details.toLowerCase()}`;
+}
+
 function Detail({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (

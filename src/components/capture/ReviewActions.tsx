@@ -30,7 +30,7 @@ export function ReviewActions({ setup, state, onEvent, onUse }: Props): ReactEle
       onEvent({ type: 'reference_answered', isVisible });
     return (
       <>
-        <AppText variant="headline" role="heading" isCentered>
+        <AppText variant="titleSmall" role="heading" isCentered>
           {`Is the ${getReferenceLabel(setup).toLowerCase()} in this photo?`}
         </AppText>
         <Columns>

@@ -4,17 +4,18 @@ import type { CaptureEvent, DraftState } from '../../helpers/capture/captureStat
 import { FRAME_SIDE_MARGIN } from '../../helpers/capture/frameGeometry';
 import { getMaxCropZoom } from '../../helpers/capture/renderUpload';
 import { createThemedStyles } from '../../styles/theme';
+import { useIsShortWindow } from '../../styles/useIsShortWindow';
 import type { ScanSetup } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
 import { ZoomableImage } from '../common/ZoomableImage';
 import { FRAME_RADIUS, FrameCorners } from './FrameCorners';
 import { ReferenceMissingSheet } from './ReferenceMissingSheet';
-import { RequiredDetails } from './RequiredDetails';
+import { describeRequiredDetails, RequiredDetails } from './RequiredDetails';
 import { ReviewActions } from './ReviewActions';
 
-/** The header, the title, the required details and the actions, at the default text size. */
-const SURROUNDING_HEIGHT = 350;
+/** The header, the title and the actions of a short window, at the default text size. */
+const SURROUNDING_HEIGHT = 262;
 
 type Props = {
   header: ReactNode;
@@ -29,6 +30,7 @@ type Props = {
 export function ReviewStep(props: Props): ReactElement {
   const { header, setup, state, onEvent, onUse, onChangeReference } = props;
   const styles = useStyles();
+  const isShort = useIsShortWindow();
   const { width, height } = useWindowDimensions();
   const side = Math.min(width - 2 * FRAME_SIDE_MARGIN, height - SURROUNDING_HEIGHT);
   const { photo, crop } = state.draft;
@@ -44,8 +46,8 @@ export function ReviewStep(props: Props): ReactElement {
         <AppText variant="title" role="heading" isCentered>
           Is everything clear?
         </AppText>
-        <AppText color="textSecondary" isCentered>
-          Pinch and drag to fill the frame
+        <AppText variant={isShort ? 'caption' : 'body'} color="textSecondary" isCentered>
+          {isShort ? describeRequiredDetails(setup) : 'Pinch and drag to fill the frame'}
         </AppText>
       </View>
       <View style={styles.frame}>
@@ -58,7 +60,7 @@ export function ReviewStep(props: Props): ReactElement {
         />
         <FrameCorners side={side} />
       </View>
-      <RequiredDetails setup={setup} />
+      {!isShort && <RequiredDetails setup={setup} />}
       <ReferenceMissingSheet
         isVisible={state.status === 'reference_missing'}
         setup={setup}

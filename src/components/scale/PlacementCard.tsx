@@ -41,6 +41,6 @@ export function PlacementCard({ mode, scaleRef }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', aspectRatio: 350 / 232 },
+  illustration: { width: '100%', aspectRatio: 350 / 240 },
   text: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -10,7 +10,7 @@ export type FramingGuide = {
   anchor: Point;
 };
 
-const LABEL_DISTANCE = 12;
+const LABEL_DISTANCE = 9.5;
 
 function buildGuide(label: string, outline: FramingGuide['outline']): FramingGuide {
   const x = outline.x + outline.width / 2;
@@ -27,16 +27,17 @@ const REFERENCE_GUIDES: Record<ScaleRef, FramingGuide> = {
   mm_card: buildGuide('reference', { x: 48, y: 28.5, width: 48, height: 44, radius: 3 }),
   ruler: {
     label: 'reference',
-    outline: { x: 6, y: 75, width: 88, height: 18, radius: 3 },
-    labelCenter: { x: 82, y: 64 },
-    anchor: { x: 82, y: 75 },
+    outline: { x: 6, y: 76, width: 88, height: 18, radius: 3 },
+    labelCenter: { x: 84, y: 66.5 },
+    anchor: { x: 84, y: 76 },
   },
 };
 
-/** `origin` is the top center of the subject. */
+/** `origin` is the top center of the insect's antennae. */
 function buildSubjectGuides({ mode }: ScanSetup, { x, y }: Point): FramingGuide[] {
   if (mode === 'wings') {
-    return [buildGuide('2–3 wings flat', { x: x - 18, y, width: 36, height: 46, radius: 4 })];
+    const outline = { x: x - 18, y: y - 11, width: 36, height: 57, radius: 4 };
+    return [buildGuide('2–3 wings flat', outline)];
   }
   return [
     buildGuide('antennae', { x: x - 7.5, y, width: 15, height: 11, radius: 3.5 }),
@@ -51,6 +52,6 @@ function buildSubjectGuides({ mode }: ScanSetup, { x, y }: Point): FramingGuide[
 
 /** The subject lies above a ruler, and to the left of a coin or a card. */
 export function getFramingGuides(setup: ScanSetup): FramingGuide[] {
-  const origin = setup.scaleRef === 'ruler' ? { x: 50, y: 23 } : { x: 24.3, y: 28.5 };
+  const origin = setup.scaleRef === 'ruler' ? { x: 50, y: 27 } : { x: 24.3, y: 28.5 };
   return [...buildSubjectGuides(setup, origin), REFERENCE_GUIDES[setup.scaleRef]];
 }
