@@ -22,6 +22,12 @@ export function mapObservation(
     y2: mapY(y2),
   });
   const { boxes, subjectSegment, wingMeasurements, referenceSegment } = observation;
+  const isOutsideImage = ({ x1, y1, x2, y2 }: Segment): boolean =>
+    Math.max(x1, x2) < 0 ||
+    Math.max(y1, y2) < 0 ||
+    Math.min(x1, x2) > image.width ||
+    Math.min(y1, y2) > image.height;
+  const mappedReference = referenceSegment && mapSegment(referenceSegment);
   return {
     ...observation,
     boxes: boxes.map((box) => ({ label: box.label, ...mapBox(box) })),
@@ -30,7 +36,8 @@ export function mapObservation(
       box: mapBox(box),
       segment: mapSegment(segment),
     })),
-    referenceSegment: referenceSegment && mapSegment(referenceSegment),
+    // No model could see a reference that the user has cropped away.
+    referenceSegment: mappedReference && isOutsideImage(mappedReference) ? null : mappedReference,
   };
 }
 

@@ -6,7 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Shrink from 'lucide-react-native/icons/shrink';
 import type { ReactElement, ReactNode } from 'react';
-import { useServices, useStores } from '../../helpers/app/appContext';
+import { useOpenAppSettings } from '../../helpers/app/useOpenAppSettings';
 import type { AcquisitionFailure } from '../../helpers/capture/captureState';
 import { MIN_PHOTO_SIDE_PX } from '../../helpers/capture/renderUpload';
 import { Button } from '../common/Button';
@@ -15,13 +15,7 @@ import { CaptureMessage } from './CaptureMessage';
 type Props = { header: ReactNode; onPickPhoto: () => void };
 
 function SettingsButton(): ReactElement {
-  const { links } = useServices();
-  const { toast } = useStores();
-  function openSettings(): void {
-    links
-      .openAppSettings()
-      .catch(() => toast.show('Couldn’t open Settings. Open it from your home screen.'));
-  }
+  const openSettings = useOpenAppSettings();
   return <Button label="Open Settings" variant="accent" onPress={openSettings} />;
 }
 
