@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { buildEntitlement } from '../../../dev/testing/builders';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
-import { openQuotaPaywall, pressButton, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
+import { openQuotaPaywall, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/scanSteps';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -77,7 +78,7 @@ test('Retry loads the plans once the store answers', async () => {
   await openQuotaPaywall(services);
   services.billing.isStoreReachable = true;
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeEnabled();
 });
@@ -96,7 +97,7 @@ test.each([
 test('Close returns to Home', async () => {
   await openQuotaPaywall();
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(await screen.findByRole('button', { name: 'Check wings' })).toBeOnTheScreen();
 });
@@ -104,8 +105,8 @@ test('Close returns to Home', async () => {
 test('the Android back button from the History teaser returns to Home', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp();
-  await pressButton(/^History/);
-  await pressButton(/Premium/);
+  await pressControl(/^History/);
+  await pressControl(/Premium/);
   await screen.findByText('Keep every check, with its photo.');
 
   await act(async () => addListener.mock.calls[0]![1]({ type: 'hardwareBackPress', timeStamp: 0 }));

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
-import { PREMIUM_ENTITLEMENT, pressButton, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
+import { PREMIUM_ENTITLEMENT, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/scanSteps';
 
 async function openSettings({ isPremium = false } = {}) {
   const services = createFakeServices();
   if (isPremium) services.api.entitlement = PREMIUM_ENTITLEMENT;
   await renderApp({ services });
-  await pressButton('Settings');
+  await pressControl('Settings');
   return services;
 }
 
@@ -21,16 +22,16 @@ test('shows a subscriber the plan and its renewal date', async () => {
 test('Manage subscription opens the store’s page', async () => {
   const { billing, links } = await openSettings({ isPremium: true });
 
-  await pressButton(/^Manage subscription/);
+  await pressControl(/^Manage subscription/);
 
   expect(links.openedUrls).toEqual([billing.getManageSubscriptionUrl()]);
 });
 
 test('closing the paywall returns to Settings', async () => {
   await openSettings();
-  await pressButton(/^Get Premium/);
+  await pressControl(/^Get Premium/);
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(await screen.findByRole('button', { name: /^Get Premium/ })).toBeOnTheScreen();
 });
@@ -38,10 +39,10 @@ test('closing the paywall returns to Settings', async () => {
 test('a purchase returns to Settings, which shows the plan', async () => {
   const { api } = await openSettings();
   api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
-  await pressButton(/^Get Premium/);
-  await pressButton(TRIAL_BUTTON);
+  await pressControl(/^Get Premium/);
+  await pressControl(TRIAL_BUTTON);
 
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByRole('button', { name: /^Manage subscription/ })).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ test('Restore purchases confirms a restored subscription', async () => {
   await billing.startSubscription('annual');
   api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByRole('heading', { name: 'Premium restored' })).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ test.each([
   await billing.startSubscription('annual');
   api.receiptRoute.failWith(failure);
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });

@@ -16,15 +16,16 @@ type Props = { onClose: () => void };
 
 /** Replaces the plans, so that the user cannot pay a second time. */
 export function UnverifiedView({ onClose }: Props): ReactElement {
-  const { purchase } = useStores();
+  const { purchase, toast } = useStores();
   const [retryStatus, setRetryStatus] = useState<'idle' | 'running' | 'failed'>('idle');
   useAnnouncement(TITLE);
 
   async function retryVerification(): Promise<void> {
     setRetryStatus('running');
-    await purchase.resubmit();
-    // Any answer from the server unmounts this view.
-    setRetryStatus('failed');
+    const result = await purchase.resubmit();
+    setRetryStatus(result === 'unverified' ? 'failed' : 'idle');
+    // A toast, because the plans have replaced this view by now.
+    if (result === 'rejected') toast.show('The store says that this subscription isn’t active.');
   }
 
   return (

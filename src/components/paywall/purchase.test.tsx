@@ -3,10 +3,10 @@ import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import {
   openQuotaPaywall,
   PREMIUM_ENTITLEMENT,
-  pressButton,
   TRIAL_BUTTON,
 } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/scanSteps';
 
 describe('a purchase', () => {
   test('buys the selected plan', async () => {
@@ -14,7 +14,7 @@ describe('a purchase', () => {
     billing.nextOutcome = 'cancelled';
     fireEvent.press(screen.getByRole('radio', { name: /^Monthly/ }));
 
-    await pressButton(/^Subscribe/);
+    await pressControl(/^Subscribe/);
 
     expect(billing.requestedPlanIds).toEqual(['monthly']);
   });
@@ -23,7 +23,7 @@ describe('a purchase', () => {
     const { billing } = await openQuotaPaywall();
     jest.spyOn(billing, 'purchasePlan').mockReturnValue(new Promise(() => {}));
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
@@ -34,7 +34,7 @@ describe('a purchase', () => {
     const { api } = await openQuotaPaywall();
     api.receiptRoute.holdResponse();
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByRole('button', { name: 'Confirming your purchase…' })).toBeDisabled();
   });
@@ -43,7 +43,7 @@ describe('a purchase', () => {
     const { api } = await openQuotaPaywall();
     api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByRole('heading', { name: 'Premium is on' })).toBeOnTheScreen();
     expect(screen.getByText('Renews on January 10, 2028 unless canceled')).toBeOnTheScreen();
@@ -52,9 +52,9 @@ describe('a purchase', () => {
   test('continues with the scan that opened the paywall', async () => {
     const { api } = await openQuotaPaywall();
     api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByRole('heading', { name: 'Check wings' })).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('a purchase', () => {
     const { billing } = await openQuotaPaywall();
     billing.nextOutcome = outcome;
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeEnabled();
@@ -76,7 +76,7 @@ describe('a purchase', () => {
     const { billing } = await openQuotaPaywall();
     billing.isStoreReachable = false;
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/The purchase didn’t finish/);
   });
@@ -85,7 +85,7 @@ describe('a purchase', () => {
     const { api } = await openQuotaPaywall();
     api.receiptRoute.failWith('invalid_receipt');
 
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/didn’t confirm this purchase/);
   });
@@ -95,7 +95,7 @@ describe('a pending purchase', () => {
   async function startPendingPurchase() {
     const services = await openQuotaPaywall();
     services.billing.nextOutcome = 'pending';
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     return services;
   }
 
@@ -119,7 +119,7 @@ describe('an unverified purchase', () => {
   async function purchaseDuringOutage() {
     const services = await openQuotaPaywall();
     services.api.receiptRoute.failWith('store_unavailable');
-    await pressButton(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     return services;
   }
 
@@ -134,7 +134,7 @@ describe('an unverified purchase', () => {
     const { api } = await purchaseDuringOutage();
     api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('heading', { name: 'Premium is on' })).toBeOnTheScreen();
   });
@@ -143,9 +143,18 @@ describe('an unverified purchase', () => {
     const { api } = await purchaseDuringOutage();
     api.receiptRoute.failWith('network_error');
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Still no answer/);
+  });
+
+  test('says why the plans return when the server rejects it', async () => {
+    const { api } = await purchaseDuringOutage();
+    api.receiptRoute.failWith('invalid_receipt');
+
+    await pressControl('Try again');
+
+    expect(screen.getByText(/this subscription isn’t active/)).toBeOnTheScreen();
   });
 
   test('is confirmed on return to the foreground', async () => {
@@ -162,7 +171,7 @@ describe('an unverified purchase', () => {
     services.api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
 
     await renderApp({ services });
-    await pressButton('Check wings');
+    await pressControl('Check wings');
 
     expect(await screen.findByRole('heading', { name: 'Check wings' })).toBeOnTheScreen();
   });
@@ -174,7 +183,7 @@ describe('Restore', () => {
     await billing.startSubscription('annual');
     api.receiptRoute.respondWith(PREMIUM_ENTITLEMENT);
 
-    await pressButton('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByRole('heading', { name: 'Premium is on' })).toBeOnTheScreen();
   });
@@ -182,7 +191,7 @@ describe('Restore', () => {
   test('says when there is nothing to restore', async () => {
     await openQuotaPaywall();
 
-    await pressButton('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByRole('heading', { name: 'Nothing to restore' })).toBeOnTheScreen();
   });
@@ -192,7 +201,7 @@ describe('Restore', () => {
     services.billing.isStoreReachable = false;
     await openQuotaPaywall(services);
 
-    await pressButton('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByRole('heading', { name: 'Couldn’t restore' })).toBeOnTheScreen();
   });

@@ -26,8 +26,8 @@ type PurchaseState = {
 export type PurchaseStore = StoreApi<PurchaseState> & {
   purchasePlan(planId: PlanId): Promise<PurchaseResult>;
   restorePurchases(): Promise<RestoreResult>;
-  /** Sends the store's current purchase to the server. */
-  resubmit(): Promise<void>;
+  /** Sends the store's current purchase to the server. Resolves to null when there is none. */
+  resubmit(): Promise<SubmissionResult | null>;
 };
 
 export function createPurchaseStore(
@@ -88,7 +88,7 @@ export function createPurchaseStore(
     async resubmit() {
       const currentPurchase = await billing.getCurrentEntitlement().catch(() => null);
       const purchase = currentPurchase ?? store.getState().unverifiedPurchase;
-      if (purchase) await submitPurchase(purchase);
+      return purchase && submitPurchase(purchase);
     },
   };
 }
