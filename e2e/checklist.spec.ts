@@ -74,7 +74,7 @@ test('a draft and its photo come back after a reload', async ({ page, preview })
   await addGalleryPhoto(page);
 
   await preview.relaunchApp();
-  await pressButton(page, 'Checklist, Unsaved entry');
+  await pressButton(page, 'Checklist, 1 unsaved');
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('textbox', { name: 'Location' })).toHaveValue('Attic');

@@ -169,6 +169,12 @@ captureState('entry-camera-denied', async (context) => {
   await pressButton(context.page, 'Camera');
 });
 
+captureState('entry-photo-failed', async (context) => {
+  await openNewEntry(context);
+  await context.preview.updateSettings({ pickOutcome: 'unreadable' });
+  await pressButton(context.page, 'Gallery');
+});
+
 captureState('entry-save-failed', async (context) => {
   await fillNewEntry(context);
   await context.preview.updateSettings({ isStorageFull: true });

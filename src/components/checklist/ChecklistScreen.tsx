@@ -52,7 +52,7 @@ export function ChecklistScreen(): ReactElement {
       {drafts.map((draft) => (
         <DraftCard key={draft.id} draft={draft} />
       ))}
-      {signs.every(({ status }) => status === 'not_found') && (
+      {unreadableCount === 0 && signs.every(({ status }) => status === 'not_found') && (
         <Notice
           title="No signs found"
           message="Termites can stay hidden, so this doesn’t rule them out. Look again in swarm season."
@@ -63,7 +63,11 @@ export function ChecklistScreen(): ReactElement {
           <SignRow key={progress.sign} {...progress} />
         ))}
       </View>
-      {signs.some(({ status }) => status === 'found') && <InspectorButton variant="secondary" />}
+      {signs.some(({ status }) => status === 'found') && (
+        <View style={styles.inspector}>
+          <InspectorButton variant="secondary" />
+        </View>
+      )}
       <ExportSheet isVisible={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </Screen>
   );
@@ -75,5 +79,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     ? { gap: spacing.sm }
     : { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   segments: { flexGrow: 1, height: 7, gap: spacing.xs },
+  inspector: { marginTop: spacing.md },
   signs: { gap: spacing.sm },
 }));

@@ -17,7 +17,7 @@ export function ChecklistTile(): ReactElement {
     <ToolTile
       icon={ClipboardCheck}
       title="Checklist"
-      caption={hasDraft ? 'Unsaved entry' : `${checkedCount} of ${SIGN_COUNT}`}
+      caption={hasDraft ? `${drafts.length} unsaved` : `${checkedCount} of ${SIGN_COUNT}`}
       captionAccessory={
         !hasDraft && <ProgressSegments checkedCount={checkedCount} style={styles.progress} />
       }

@@ -69,7 +69,7 @@ export const EntryCard = memo(function EntryCard({
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   card: { gap: spacing.xs, marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.sm },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6, marginTop: 6 },
   tile: { width: 56, height: 56 },
@@ -81,5 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.textSecondary,
   },
-  status: { alignItems: 'flex-end', gap: 6, marginLeft: 'auto' },
+  status: isLargeText
+    ? { width: '100%', alignItems: 'flex-start', gap: 6, marginTop: spacing.xs }
+    : { alignItems: 'flex-end', gap: 6, marginLeft: 'auto' },
 }));

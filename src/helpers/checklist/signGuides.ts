@@ -21,7 +21,7 @@ export const SIGN_GUIDES: Record<Sign, SignGuide> = {
     howToTest:
       'Open a short piece and leave the rest for the inspector. Pale insects or a quick repair mean it’s in use. An empty tube proves nothing.',
     confusedWith: 'Mud dauber wasp nests, which are lumps or short pipes that lead nowhere.',
-    exampleLocation: 'North wall, by the hose',
+    exampleLocation: 'North wall',
   },
   frass: {
     name: 'Frass',
@@ -33,7 +33,7 @@ export const SIGN_GUIDES: Record<Sign, SignGuide> = {
       'Take a photo, seal some in a bag and sweep up the rest. Look again in a few days for a new pile.',
     confusedWith:
       'Carpenter ant shavings, which have insect parts mixed in, and the fine powder that wood beetles leave.',
-    exampleLocation: 'Bedroom windowsill',
+    exampleLocation: 'Attic floor',
   },
   blistered_paint: {
     name: 'Blistered paint',
@@ -43,7 +43,7 @@ export const SIGN_GUIDES: Record<Sign, SignGuide> = {
     howToTest:
       'Rule out a leak first, then press the spot gently. Note if it gives way or has dirt behind it.',
     confusedWith: 'Water damage, and paint that never stuck well.',
-    exampleLocation: 'Hallway baseboard',
+    exampleLocation: 'Front hall',
   },
   hollow_wood: {
     name: 'Hollow wood',
@@ -54,7 +54,7 @@ export const SIGN_GUIDES: Record<Sign, SignGuide> = {
       'Tap along the wood with a screwdriver handle. Where the sound turns hollow, press lightly with the tip.',
     confusedWith:
       'Rot, doors that are built hollow, and carpenter ant tunnels, which are smooth and clean.',
-    exampleLocation: 'Back porch steps',
+    exampleLocation: 'Porch steps',
   },
   shed_wings: {
     name: 'Shed wings',
@@ -63,6 +63,6 @@ export const SIGN_GUIDES: Record<Sign, SignGuide> = {
     whereToLook: 'On windowsills, under lights, in spider webs and in the bathtub.',
     howToTest: 'Spread a few out flat and compare them. A termite’s four wings are the same size.',
     confusedWith: 'Ant wings, which come in two sizes, and winged seeds.',
-    exampleLocation: 'Under the kitchen window',
+    exampleLocation: 'Kitchen sill',
   },
 };
