@@ -59,8 +59,10 @@ export function captureState(
     const firstViews: Buffer[] = [];
     for (const variant of VARIANTS) {
       await page.setViewportSize(variant.viewport);
-      await page.emulateMedia({ colorScheme: variant.colorScheme });
-      await preview.updateSettings({ fontScale: variant.fontScale });
+      await preview.updateSettings({
+        colorScheme: variant.colorScheme,
+        fontScale: variant.fontScale,
+      });
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
       const images = await captureScrollPages(page);
       await joinImages(images, path.join(OUTPUT_DIRECTORY, name, `${variant.name}.jpg`));
