@@ -4,7 +4,7 @@ import { KJUR } from 'jsrsasign';
 type KeyPair = { publicKey: string; privateKey: string };
 type Subject = KeyPair & { name: string };
 
-export type SigningChain = {
+type SigningChain = {
   rootCertificate: Buffer;
   /** Signs `payload` as the App Store does: ES256, with the chain in `x5c`. */
   signJws(payload: object): string;
