@@ -20,7 +20,7 @@ function FadingAnnotation({ annotation, index }: ItemProps): ReactElement {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
       {leader && <LeaderLine {...leader} />}
-      {box && <AnnotationBox rect={box} kind={kind} />}
+      {box && <AnnotationBox rect={box} kind={kind} isThin={!label} />}
       {label && <AnnotationLabel label={label} kind={kind} />}
     </Animated.View>
   );

@@ -24,14 +24,21 @@ export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }
 
-type BoxProps = { rect: Rect; kind: Annotation['kind'] };
+type BoxProps = {
+  rect: Rect;
+  kind: Annotation['kind'];
+  /** For an outline that would otherwise hide detail: in a pile of wings, or magnified. */
+  isThin: boolean;
+};
 
-export function AnnotationBox({ rect, kind }: BoxProps): ReactElement {
+export function AnnotationBox({ rect, kind, isThin }: BoxProps): ReactElement {
   const styles = useStyles();
   return (
     <View testID="annotation-box" style={getRectStyle(rect)}>
-      <View style={styles.boxHalo} />
-      <View style={[styles.boxLine, kind === 'unseen' && styles.dashed]} />
+      <View style={[styles.boxHalo, isThin && styles.thinHalo]} />
+      <View
+        style={[styles.boxLine, isThin && styles.thinLine, kind === 'unseen' && styles.dashed]}
+      />
     </View>
   );
 }
@@ -90,6 +97,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: LINE_WIDTH,
     borderColor: colors.photoLabel,
   },
+  thinHalo: { inset: -HALO_WIDTH / 2, borderWidth: STROKE_WIDTH / 2 },
+  thinLine: { borderWidth: LINE_WIDTH / 2 },
   dashed: { borderStyle: 'dashed' },
   leaderHalo: { justifyContent: 'center', backgroundColor: colors.onPhotoLabel },
   leaderLine: { height: LINE_WIDTH, backgroundColor: colors.photoLabel },

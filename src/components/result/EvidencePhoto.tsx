@@ -62,10 +62,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     borderTopLeftRadius: radii.photo,
     borderTopRightRadius: radii.photo,
-    backgroundColor: colors.photoLabel,
+    backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.7 },
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
   zoomIcon: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { buildAnnotations } from '../../helpers/result/annotations';
 import { getImageSize } from '../../helpers/result/modelReadings';
-import { buildRect, projectRect } from '../../helpers/result/rectMath';
+import { BOX_PADDING } from '../../helpers/result/placeAnnotations';
+import { buildRect, padRect, projectRect } from '../../helpers/result/rectMath';
 import type { Size } from '../../types/geometry';
 import type { FeatureSet, Scan } from '../../types/scan';
 import { PhotoViewer } from '../common/PhotoViewer';
@@ -19,7 +20,8 @@ export function EvidenceViewer({ scan, uri, features, onClose }: Props): ReactEl
         <AnnotationBox
           key={index}
           kind={kind}
-          rect={projectRect(rect, image, buildRect(displaySize))}
+          isThin
+          rect={padRect(projectRect(rect, image, buildRect(displaySize)), BOX_PADDING)}
         />
       ) : (
         []

@@ -32,7 +32,7 @@ export function ResultActions({ saveStatus, isDonePrimary, onSave, onDone }: Pro
         <Notice
           tone="danger"
           title="Couldn’t save this result"
-          message="Free up some space on your phone, then save again."
+          message="Free up some space, then save again."
         />
       )}
       <View style={styles.buttons}>

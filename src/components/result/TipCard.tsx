@@ -18,7 +18,7 @@ export function TipCard({ scan, action }: Props): ReactElement {
   const isCompact = isNarrow || tips.length > 1;
   const heading = (
     <AppText variant="overline" color="accentText" role="heading">
-      {scan.reasonCodes.includes('model_failed') ? 'Try next' : 'Photograph next'}
+      {scan.reasonCodes.includes('model_failed') ? 'Next step' : 'Photograph next'}
     </AppText>
   );
   return (

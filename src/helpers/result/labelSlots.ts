@@ -11,7 +11,7 @@ type Direction = 'horizontal' | 'vertical';
 export type Slot = { rect: Rect; anchor: Point; direction: Direction };
 
 /** A division of the frame into label slots and an area that no label covers. */
-export type Arrangement = { slots: Slot[]; subjectArea: Rect };
+type Arrangement = { slots: Slot[]; subjectArea: Rect };
 
 /** The offsets of `count` items, with equal free space around each. */
 function distributeItems(count: number, itemLength: number, totalLength: number): number[] {

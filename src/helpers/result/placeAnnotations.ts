@@ -12,7 +12,7 @@ import {
 } from './rectMath';
 
 /** Keeps a box's outline off the feature, and a very small box visible. */
-const BOX_PADDING = 3;
+export const BOX_PADDING = 3;
 export const BOX_RADIUS = 7;
 
 export type Leader = { start: Point; end: Point };

@@ -31,8 +31,8 @@ function getInstructions(setup: ScanSetup): Record<TipCode, string> {
   const referenceCheck =
     setup.scaleRef === 'coin' ? `the coin really is a ${reference}` : 'its marks are readable';
   return {
-    retry_same_photo: 'The problem was on our side. There’s no need for a new photo yet.',
-    add_reference: `Lay the ${reference} flat next to the ${subject}, sharp and inside the frame.`,
+    retry_same_photo: 'This is usually temporary, so there’s no need for a new photo.',
+    add_reference: `Lay the ${reference} flat next to the ${subject}, inside the frame.`,
     lay_out_wings: `Separate them so that none overlap, with the ${reference} beside them.`,
     shoot_from_above: `Hold the phone level over the ${subject} and the ${reference}. A tilt distorts the size.`,
     too_small: `If you found a larger one, photograph that, right beside the ${reference}.`,

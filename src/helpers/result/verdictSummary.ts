@@ -11,7 +11,7 @@ const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, stri
       'These look like termite wings. Damage builds slowly, so you have time to get it checked.',
   },
   FLYING_ANT: {
-    insect: 'This one looks like a flying ant, not a termite swarmer.',
+    insect: 'This looks like a flying ant, not a termite.',
     wings: 'These wings differ in size, like an ant’s.\nA termite’s wings are all the same size.',
   },
 };
@@ -21,7 +21,7 @@ function getClosingSentence({ featuresA, featuresB }: Scan): string {
   const call = featuresA?.call;
   return call && call !== 'unsure' && call === featuresB?.call
     ? `Both models leaned toward ${call}, but we never guess.`
-    : 'We never guess.';
+    : 'We\u00A0never\u00A0guess.';
 }
 
 export function summarizeVerdict(scan: Scan): VerdictSummary {
@@ -32,10 +32,10 @@ export function summarizeVerdict(scan: Scan): VerdictSummary {
   const [reasonCode] = reasonCodes;
   if (reasonCode && reasonCodes.length === 1) {
     const { title, explanation } = describeReason(reasonCode, scan);
-    return { headline: title, message: `${explanation}\n${getClosingSentence(scan)}` };
+    return { headline: title, message: `${explanation} ${getClosingSentence(scan)}` };
   }
   return {
     headline: `${reasonCodes.length} things got in the way`,
-    message: `The tips below cover them all in one new photo.\n${getClosingSentence(scan)}`,
+    message: `Follow the advice below to cover them all in one new photo. ${getClosingSentence(scan)}`,
   };
 }
