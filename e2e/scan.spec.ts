@@ -1,7 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import type { PreviewDriver } from './support/PreviewDriver';
-import { completeScan, openCamera, pickPhoto, pressButton, sendPhoto } from './support/scanSteps';
+import {
+  completeScan,
+  openCamera,
+  pickPhoto,
+  pressButton,
+  sendPhoto,
+  sendPhotoUntilTimeout,
+} from './support/scanSteps';
 
 function getVerdict(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
@@ -115,6 +122,18 @@ test('Cancel during the model calls costs nothing', async ({ page, preview }) =>
 
   await expect(page.getByRole('button', { name: 'Retake' })).toBeVisible();
   expect(await getFreeUsed(page, preview)).toBe(0);
+});
+
+test('Retry after the 30 s timeout gives the verdict', async ({ page, preview }) => {
+  await page.clock.install();
+  await preview.openApp();
+  await openCamera(page);
+  await pressButton(page, 'Take photo');
+  await sendPhotoUntilTimeout(page);
+
+  await pressButton(page, 'Retry');
+
+  await expect(getVerdict(page, 'TERMITE')).toBeVisible();
 });
 
 /** Lets the next scan reach the server, and drops its response as a failed connection would. */

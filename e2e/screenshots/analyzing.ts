@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { ApiErrorCode } from '../../src/types/api';
-import { openCamera, pressButton, sendPhoto } from '../support/scanSteps';
+import {
+  completeScan,
+  openCamera,
+  pressButton,
+  sendPhoto,
+  sendPhotoUntilTimeout,
+} from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 const IDENTIFY_URL = '**/identify';
@@ -37,6 +43,21 @@ captureState('analyzing-network-error', async ({ page, preview }) => {
   await takePhoto(page);
   await sendPhoto(page);
   await page.getByText('Back to Home').waitFor();
+});
+
+captureState('analyzing-timeout-premium', async ({ page, preview }) => {
+  await page.clock.install();
+  await preview.openApp({ isPremium: true });
+  await takePhoto(page);
+  await sendPhotoUntilTimeout(page);
+});
+
+captureState('analyzing-canceled-repeat', async ({ page, preview }) => {
+  await preview.openApp({ modelBCall: 'fail' });
+  await completeScan(page);
+  await page.route(IDENTIFY_URL, () => undefined);
+  await pressButton(page, 'Try again');
+  await pressButton(page, 'Cancel');
 });
 
 /** One code for each action, and the one with the longest title. */

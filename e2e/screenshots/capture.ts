@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { PreviewSettings } from '../../dev/preview/previewControls';
-import { openCamera, pressButton } from '../support/scanSteps';
+import { openCamera, pickPhoto, pressButton } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 /** The state after pressing `buttonNames` on the insect camera, with a penny. */
@@ -26,19 +26,52 @@ captureCameraState('preview', {}, ['Take photo']);
 captureCameraState('reference-question', {}, ['Gallery']);
 captureCameraState('reference-missing', {}, ['Gallery', 'No']);
 
-function turnFlashlightOn(page: Page): Promise<void> {
-  return page.getByRole('switch', { name: 'Flashlight' }).click();
-}
-
 captureState('capture-wings', async ({ page, preview }) => {
   await preview.openApp();
   await openCamera(page, 'wings');
-  await turnFlashlightOn(page);
+  await page.getByRole('switch', { name: 'Flashlight' }).click();
 });
 
 captureState('capture-insect-ruler', async ({ page, preview }) => {
   await preview.openApp();
   await openCamera(page, 'insect', 'Ruler');
+});
+
+captureState('capture-wings-ruler', async ({ page, preview }) => {
+  await preview.openApp();
+  await openCamera(page, 'wings', 'Ruler');
+});
+
+captureState('capture-insect-card', async ({ page, preview }) => {
+  await preview.openApp();
+  await openCamera(page, 'insect', 'Millimeter card');
+});
+
+/** The preview's camera and image editor both encode with `convertToBlob`. */
+function disableJpegEncoding(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () =>
+      Promise.reject(new Error('encoding is disabled'));
+  });
+}
+
+captureState('capture-failed', async ({ page, preview }) => {
+  await preview.openApp();
+  await openCamera(page);
+  await disableJpegEncoding(page);
+  await pressButton(page, 'Take photo');
+});
+
+captureState('capture-render-failed', async ({ page, preview }) => {
+  await preview.openApp();
+  await openCamera(page);
+  await pressButton(page, 'Change reference, Penny');
+  await page.getByRole('radio', { name: 'US coin' }).click();
+  await page.getByRole('radio', { name: 'Quarter' }).click();
+  await pressButton(page, 'Continue');
+  await pickPhoto(page);
+  await disableJpegEncoding(page);
+  await pressButton(page, 'Use');
 });
 
 captureState('capture-wings-card-preview', async ({ page, preview }) => {

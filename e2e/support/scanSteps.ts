@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { IDENTIFY_TIMEOUT_MS } from '../../src/helpers/api/createApi';
 import { SCAN_TITLES } from '../../src/helpers/format/scanLabels';
 import type { ScanMode } from '../../src/types/scan';
 
@@ -30,6 +31,14 @@ export async function sendPhoto(page: Page): Promise<void> {
   );
   await pressButton(page, 'Use');
   if (!hasConsent) await pressButton(page, 'Agree and send');
+}
+
+/** From the Use/Retake preview to an expired upload. Install `page.clock` before the app opens. */
+export async function sendPhotoUntilTimeout(page: Page): Promise<void> {
+  await page.route('**/identify', () => undefined, { times: 1 });
+  await Promise.all([page.waitForRequest('**/identify'), sendPhoto(page)]);
+  await page.clock.fastForward(IDENTIFY_TIMEOUT_MS);
+  await page.getByText('That took too long').waitFor();
 }
 
 /** Waits until the Analyzing screen has given way to the next one. */

@@ -11,6 +11,9 @@ export function createImageEditor(photoFiles: IndexedDbPhotoFiles): ImageEditor 
       assertCropInBounds(crop, bitmap);
       const { width, height } = outputSize;
       const context = createCanvasContext(outputSize);
+      // As on the phone, transparent pixels turn white.
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, width, height);
       context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
       bitmap.close();
       const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });

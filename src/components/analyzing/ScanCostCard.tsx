@@ -23,7 +23,7 @@ export function ScanCostCard({ failure, isCostUnknown }: Props): ReactElement | 
     if (isCostUnknown) {
       return {
         title: 'Retrying now won’t count twice',
-        description: 'If the last try went through, you get its answer.',
+        description: 'Even if the last try went through.',
       };
     }
     return {
@@ -32,9 +32,7 @@ export function ScanCostCard({ failure, isCostUnknown }: Props): ReactElement | 
           ? `You still have ${freeScansLeft} of ${FREE_SCAN_LIMIT} free checks`
           : 'This try cost nothing',
       description:
-        failure === 'offline'
-          ? 'Checklist and Guidance work offline.'
-          : 'Errors never use a check.',
+        failure === 'offline' ? 'Checklist and Guidance work offline.' : 'No check was used.',
     };
   }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../helpers/accessibility/useAnnouncement';
 import { createThemedStyles } from '../../styles/theme';
-import { radii, spacing } from '../../styles/tokens';
+import { radii, SCREEN_MARGIN, spacing } from '../../styles/tokens';
 import { useIsShortWindow } from '../../styles/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { PhotoImage } from '../common/PhotoImage';
@@ -32,10 +32,13 @@ export function ScanStatusLayout(props: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   useAnnouncement(`${title}. ${detail}`);
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
       <PhotoImage
         uri={photoUri}
-        style={[styles.photo, { minHeight: height * MIN_PHOTO_HEIGHT_FRACTION, maxHeight: width }]}
+        style={[
+          styles.photo,
+          { minHeight: height * MIN_PHOTO_HEIGHT_FRACTION, maxHeight: width - 2 * SCREEN_MARGIN },
+        ]}
       />
       <View style={styles.badge}>{badge}</View>
       <View style={styles.text}>
@@ -57,6 +60,7 @@ export function ScanStatusLayout(props: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  content: { justifyContent: 'center' },
   photo: { flexGrow: 1, borderRadius: radii.photo },
   badge: {
     alignSelf: 'center',

@@ -58,7 +58,10 @@ export function CameraStep(props: Props): ReactElement {
   }
 
   const zoom = capabilities ? clampCameraZoom(settings.zoom, capabilities) : settings.zoom;
-  const setZoom = (nextZoom: number): void => onSettingsChange({ ...settings, zoom: nextZoom });
+  function setZoom(value: number): void {
+    if (capabilities) onSettingsChange({ ...settings, zoom: clampCameraZoom(value, capabilities) });
+  }
+
   return (
     <ScreenFrame header={header}>
       <View testID="viewfinder" style={styles.viewfinder} onLayout={handleLayout}>
