@@ -42,7 +42,7 @@ export async function sendPhotoUntilTimeout(page: Page): Promise<void> {
 }
 
 /** Waits until the Analyzing screen has given way to the next one. */
-export async function waitUntilAnalyzed(page: Page): Promise<void> {
+async function waitUntilAnalyzed(page: Page): Promise<void> {
   await expect(page.getByText('Is everything clear?')).toHaveCount(0);
   await expect(page.getByText('Taking a close look')).toHaveCount(0);
 }

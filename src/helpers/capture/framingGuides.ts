@@ -2,7 +2,7 @@ import type { Point, Rect } from '../../types/geometry';
 import type { ScaleRef, ScanSetup } from '../../types/scan';
 
 /** A dashed outline with a leader line to its label. All values are percentages of the frame. */
-export type FramingGuide = {
+type FramingGuide = {
   label: string;
   outline: Rect & { radius: number };
   labelCenter: Point;
