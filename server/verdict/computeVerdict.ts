@@ -1,4 +1,6 @@
 import {
+  MAX_LENGTH_MM,
+  MIN_LENGTH_MM,
   reasonCodeSchema,
   type FeatureSet,
   type ReasonCode,
@@ -10,8 +12,6 @@ import { getTipCode, TIP_TEXTS } from '../../src/types/tip';
 import { hasFeatureConflict, hasInsufficientFeatures, MIN_WING_COUNT } from './featureChecks';
 import { roundLength } from './measurement';
 
-const MIN_LENGTH_MM = 4;
-const MAX_LENGTH_MM = 40;
 const MAX_LENGTH_RATIO = 1.3;
 
 const VERDICTS_BY_CALL: Record<FeatureSet['call'], Verdict> = {

@@ -3,6 +3,10 @@ import { z } from 'zod';
 export const MAX_IMAGE_SIDE_PX = 1600;
 export const MAX_UPLOAD_BYTES = 4 * 1024 * 1024;
 
+/** A length outside this range gives NOT_SURE. */
+export const MIN_LENGTH_MM = 4;
+export const MAX_LENGTH_MM = 40;
+
 /** Wings count as equal when shortest / longest is at least this ratio. */
 export const MIN_EQUAL_WING_RATIO = 0.85;
 

@@ -5,10 +5,11 @@ import { FRAME_INSET, getMinFrameHeight, listArrangements, type Slot } from './l
 import { getImageSize, getModelReadings, type ModelName } from './modelReadings';
 import { placeAnnotations, type PlacedAnnotation } from './placeAnnotations';
 import { placeImage } from './placeImage';
-import { buildRect, getArea, intersectRects, projectRect } from './rectMath';
+import { buildRect, clampBetween, getArea, intersectRects, projectRect } from './rectMath';
 import { getFeatureBounds, getSubjectBounds } from './subjectBounds';
 
 const FRAME_ASPECT_RATIO = 1.12;
+const MIN_FRAME_HEIGHT = 160;
 const MAX_FRAME_HEIGHT = 420;
 const LABEL_SIZE = { width: 90, height: 40 };
 const MIN_SLOT_COUNT = 4;
@@ -27,36 +28,53 @@ export type EvidenceLayout = {
   zoomIconRect: Rect | null;
 };
 
-type Crop = { imageRect: Rect; slots: Slot[] };
+type Crop = { frame: Size; imageRect: Rect; slots: Slot[] };
 
 function getCoverage(rect: Rect, frame: Size): number {
   return getArea(intersectRects(rect, buildRect(frame))) / getArea(frame);
 }
 
 /** Prefers a large subject, an image that fills the frame, and a visible reference. */
-function scoreCrop({ imageRect }: Crop, frame: Size, image: Size, reference: Rect | null): number {
+function scoreCrop({ frame, imageRect }: Crop, image: Size, reference: Rect | null): number {
   const referenceCoverage = reference
     ? getCoverage(projectRect(reference, image, imageRect), frame)
     : 0;
   return imageRect.width * getCoverage(imageRect, frame) ** 2 * (1 + referenceCoverage);
 }
 
-function chooseCrop(scan: Scan, frame: Size, label: Size, slotCount: number): Crop {
+/** For a subject that could be anywhere: all of the image shows, and no label covers it. */
+function showWholeImage(image: Size, frameWidth: number): Crop {
+  const imageHeight = (frameWidth * image.height) / image.width;
+  const frame = {
+    width: frameWidth,
+    height: clampBetween(imageHeight, MIN_FRAME_HEIGHT, MAX_FRAME_HEIGHT),
+  };
+  const imageRect = placeImage({ image, frame, subject: buildRect(image), area: buildRect(frame) });
+  return { frame, imageRect, slots: [] };
+}
+
+function zoomToSubject(
+  scan: Scan,
+  subject: Rect,
+  frameWidth: number,
+  label: Size,
+  slotCount: number,
+): Crop {
   const image = getImageSize(scan);
-  const subject = getSubjectBounds(scan);
-  if (!subject) {
-    // The subject could be anywhere, so all of the image shows and no label covers it.
-    const area = buildRect(frame);
-    return { imageRect: placeImage({ image, frame, subject: buildRect(image), area }), slots: [] };
-  }
+  const preferredHeight = Math.min(Math.round(frameWidth / FRAME_ASPECT_RATIO), MAX_FRAME_HEIGHT);
+  const frame = {
+    width: frameWidth,
+    height: Math.max(preferredHeight, getMinFrameHeight(label, slotCount)),
+  };
   const reference = getFeatureBounds(scan, 'reference');
   const crops = listArrangements(frame, label, slotCount).flatMap(({ slots, subjectArea }) =>
     [subject, reference ?? subject].map((focus) => ({
+      frame,
       slots,
       imageRect: placeImage({ image, frame, subject, area: subjectArea, focus }),
     })),
   );
-  const getScore = (crop: Crop): number => scoreCrop(crop, frame, image, reference);
+  const getScore = (crop: Crop): number => scoreCrop(crop, image, reference);
   return crops.reduce((best, crop) =>
     getScore(crop) > getScore(best) * MIN_SCORE_GAIN ? crop : best,
   );
@@ -95,17 +113,15 @@ export function computeEvidenceLayout(
   );
   const slotCount = Math.max(MIN_SLOT_COUNT, ...labelCounts);
   const label = { width: LABEL_SIZE.width * labelScale, height: LABEL_SIZE.height * labelScale };
-  const preferredHeight = Math.min(Math.round(frameWidth / FRAME_ASPECT_RATIO), MAX_FRAME_HEIGHT);
-  const frame = {
-    width: frameWidth,
-    height: Math.max(preferredHeight, getMinFrameHeight(label, slotCount)),
-  };
 
-  const { imageRect, slots } = chooseCrop(scan, frame, label, slotCount);
-  const viewport = { image: getImageSize(scan), imageRect, frame };
+  const image = getImageSize(scan);
+  const subject = getSubjectBounds(scan);
+  const { frame, imageRect, slots } = subject
+    ? zoomToSubject(scan, subject, frameWidth, label, slotCount)
+    : showWholeImage(image, frameWidth);
   const placedLayers = layers.map(({ name, annotations }) => ({
     name,
-    annotations: placeAnnotations(annotations, slots, viewport),
+    annotations: placeAnnotations(annotations, slots, { image, imageRect, frame }),
   }));
   const allAnnotations = placedLayers.flatMap(({ annotations }) => annotations);
   return {

@@ -25,7 +25,7 @@ test.each<[ReasonCode, string, Scan]>([
   ],
   [
     'length_below_minimum',
-    'Model B measured about 3 mm. Under 4 mm, it could be another insect.',
+    'Model B measured under 4 mm. At that size it could be another insect.',
     buildRuleScan(UNMEASURED, { lengthMm: 3 }),
   ],
   [

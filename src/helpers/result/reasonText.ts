@@ -1,4 +1,10 @@
-import type { FeatureSet, ReasonCode, Scan } from '../../types/scan';
+import {
+  MAX_LENGTH_MM,
+  MIN_LENGTH_MM,
+  type FeatureSet,
+  type ReasonCode,
+  type Scan,
+} from '../../types/scan';
 import { formatMillimeters } from '../format/formatLength';
 import { getModelReadings, type ModelReading } from './modelReadings';
 import { getReferenceNoun } from './tipText';
@@ -12,6 +18,12 @@ function nameModels(scan: Scan, predicate: (features: FeatureSet) => boolean): s
   const readings = getModelReadings(scan).filter(({ features }) => predicate(features));
   return readings.length > 1 ? BOTH_MODELS : (readings[0]?.name ?? null);
 }
+
+const isTooSmall = ({ lengthMm }: FeatureSet): boolean =>
+  lengthMm !== null && lengthMm < MIN_LENGTH_MM;
+const isTooLarge = ({ lengthMm }: FeatureSet): boolean =>
+  lengthMm !== null && lengthMm > MAX_LENGTH_MM;
+const hasTooFewWings = ({ wingMeasurements }: FeatureSet): boolean => wingMeasurements.length < 2;
 
 function describeEachModel(scan: Scan, describe: (reading: ModelReading) => string | null): string {
   return getModelReadings(scan)
@@ -27,7 +39,7 @@ function describeCalls(scan: Scan): string {
 
 function describeLengths(scan: Scan): string {
   return describeEachModel(scan, ({ name, features: { lengthMm } }) =>
-    lengthMm === null ? null : `${name} measured about ${formatMillimeters(lengthMm)}`,
+    lengthMm === null ? null : `${name} measured ${formatMillimeters(lengthMm)}`,
   );
 }
 
@@ -57,7 +69,7 @@ const REASON_TEXTS: Record<ReasonCode, (scan: Scan) => ReasonText> = {
   }),
   insufficient_wing_count: (scan) => ({
     title: 'Too few wings to compare',
-    explanation: `${nameModels(scan, ({ wingCount }) => (wingCount ?? 0) < 2)} found fewer than two separate wings.`,
+    explanation: `${nameModels(scan, hasTooFewWings)} found fewer than two separate wings.`,
   }),
   length_mismatch: (scan) => ({
     title: 'The lengths don’t match',
@@ -65,11 +77,11 @@ const REASON_TEXTS: Record<ReasonCode, (scan: Scan) => ReasonText> = {
   }),
   length_below_minimum: (scan) => ({
     title: 'It may be too small',
-    explanation: `${describeLengths(scan)}. Under 4 mm, it could be another insect.`,
+    explanation: `${nameModels(scan, isTooSmall)} measured under ${MIN_LENGTH_MM} mm. At that size it could be another insect.`,
   }),
   length_above_maximum: (scan) => ({
     title: 'It may be too large',
-    explanation: `${describeLengths(scan)}. Over 40 mm is too large for either swarmer.`,
+    explanation: `${nameModels(scan, isTooLarge)} measured over ${MAX_LENGTH_MM} mm, which is too large for either swarmer.`,
   }),
   unsupported_subject: (scan) => ({
     title: 'It may be something else',
