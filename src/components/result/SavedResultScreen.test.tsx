@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEntitlement } from '../../../dev/testing/builders';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { buildSavedScan } from '../../../dev/testing/historyBuilders';
-import { pressButton } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { ANT_FEATURES, buildRuleScan } from '../../../dev/testing/resultBuilders';
+import { pressControl } from '../../../dev/testing/scanSteps';
 import { seedScans } from '../../../dev/testing/seedScans';
 
 async function openSavedResult(scan = buildSavedScan()) {
@@ -12,8 +12,8 @@ async function openSavedResult(scan = buildSavedScan()) {
   services.api.entitlement = buildEntitlement({ isPremium: true });
   seedScans(services, [scan]);
   await renderApp({ services });
-  await pressButton(/^History/);
-  await pressButton(/^(TERMITE|NOT SURE), /);
+  await pressControl(/^History/);
+  await pressControl(/^(TERMITE|NOT SURE), /);
   return services;
 }
 
@@ -45,7 +45,7 @@ test('plays no haptic', async () => {
 test('shares the stored photo', async () => {
   const { sharing } = await openSavedResult(buildSavedScan({ imageFileName: 'photo.jpg' }));
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(sharing.sharedContents[0]!.attachments).toMatchObject([
     { uri: 'file:///documents/scans/photo.jpg' },
@@ -64,7 +64,7 @@ test('shares only the text when the photo is missing', async () => {
   const { sharing } = await openSavedResult();
   fireEvent(screen.getByTestId('evidence-photo'), 'error');
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(sharing.sharedContents).toMatchObject([{ attachments: [] }]);
 });
