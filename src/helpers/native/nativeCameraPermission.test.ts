@@ -1,3 +1,4 @@
+import { VisionCamera } from 'react-native-vision-camera';
 import { nativeCameraPermission } from './nativeCameraPermission';
 
 let mockStatus = 'not-determined';
@@ -25,4 +26,12 @@ test('prompts even when the status is already denied', async () => {
   mockStatus = 'denied';
 
   expect(await nativeCameraPermission.request()).toBe(true);
+});
+
+test('makes no request when the status is authorized', async () => {
+  mockStatus = 'authorized';
+  const requestPermission = jest.spyOn(VisionCamera, 'requestCameraPermission');
+
+  expect(await nativeCameraPermission.request()).toBe(true);
+  expect(requestPermission).not.toHaveBeenCalled();
 });
