@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { buildChecklistEntry, buildEntryPhoto } from '../../../dev/testing/checklistBuilders';
 import { openChecklist, pressButton } from '../../../dev/testing/checklistSteps';
 import { createChecklistServices } from '../../../dev/testing/createChecklistServices';
@@ -13,6 +14,12 @@ async function openExport(
   await openChecklist(services);
   await pressButton('Export for an inspector');
   return services;
+}
+
+/** Presses Share, and reports the end of the sheet's fade as iOS does. */
+async function pressShare() {
+  await pressButton('Share');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss'));
 }
 
 test('Home shows how many signs are checked', async () => {
@@ -63,7 +70,7 @@ describe('export', () => {
   test('shares the summary with its photos', async () => {
     const { sharing } = await openExport();
 
-    await pressButton('Share');
+    await pressShare();
 
     expect(sharing.sharedContents).toMatchObject([
       {
@@ -73,11 +80,39 @@ describe('export', () => {
     ]);
   });
 
+  test('closes the sheet before it shares on iOS', async () => {
+    const { sharing } = await openExport();
+
+    await pressButton('Share');
+
+    expect(screen.queryByText('Send to an inspector')).toBeNull();
+    expect(sharing.sharedContents).toEqual([]);
+  });
+
+  test('shares without a dismiss event on Android', async () => {
+    const { sharing } = await openExport();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await pressButton('Share');
+    platform.restore();
+
+    expect(sharing.sharedContents).toHaveLength(1);
+  });
+
+  test('shares nothing after Cancel', async () => {
+    const { sharing } = await openExport();
+
+    await pressButton('Cancel');
+    await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss'));
+
+    expect(sharing.sharedContents).toEqual([]);
+  });
+
   test('attaches nothing when the photos switch is off', async () => {
     const { sharing } = await openExport();
     await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Attach photos' })));
 
-    await pressButton('Share');
+    await pressShare();
 
     expect(sharing.sharedContents).toMatchObject([{ attachments: [] }]);
   });
@@ -86,7 +121,7 @@ describe('export', () => {
     const { sharing } = await openExport();
     sharing.shouldFail = true;
 
-    await pressButton('Share');
+    await pressShare();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t share the checklist/);
   });

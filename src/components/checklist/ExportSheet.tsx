@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices, useStores } from '../../helpers/app/appContext';
 import { buildChecklistExport } from '../../helpers/checklist/buildChecklistExport';
@@ -35,7 +36,6 @@ export function ExportSheet({ isVisible, onClose }: Props): ReactElement {
   }
 
   async function shareChecklist(): Promise<void> {
-    setStatus('sharing');
     try {
       const options = { entries, unreadableCount, zip, date: clock.now(), shouldAttachPhotos };
       await sharing.shareContent(await buildChecklistExport(photoFiles, options));
@@ -45,8 +45,16 @@ export function ExportSheet({ isVisible, onClose }: Props): ReactElement {
     }
   }
 
+  function startSharing(): void {
+    setStatus('sharing');
+    // The iOS share sheet reports its result while it is still closing. Closing the modal beneath
+    // it at that moment freezes the app (react-native-share#1214), so this sheet closes first.
+    if (Platform.OS === 'ios') onClose();
+    else void shareChecklist();
+  }
+
   const sheet = {
-    isVisible,
+    isVisible: isVisible || status === 'failed',
     onClose: closeSheet,
     illustration: <IconTile icon={Share} size={48} isRound />,
   };
@@ -70,13 +78,10 @@ export function ExportSheet({ isVisible, onClose }: Props): ReactElement {
     <Sheet
       {...sheet}
       title="Send to an inspector"
+      onDismiss={status === 'sharing' ? () => void shareChecklist() : undefined}
       actions={
         <>
-          <Button
-            label="Share"
-            isBusy={status === 'sharing'}
-            onPress={() => void shareChecklist()}
-          />
+          <Button label="Share" isBusy={status === 'sharing'} onPress={startSharing} />
           <Button label="Cancel" variant="text" onPress={closeSheet} />
         </>
       }

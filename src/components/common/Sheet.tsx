@@ -23,6 +23,8 @@ type Props = {
   title: string;
   /** Called for a tap outside the sheet and for Android's back button. */
   onClose: () => void;
+  /** Called once the sheet has faded out. Android does not report this. */
+  onDismiss?: () => void;
   /** Drawn above the title. */
   illustration?: ReactNode;
   children?: ReactNode;
@@ -30,13 +32,14 @@ type Props = {
 };
 
 /**
- * A bottom sheet. iOS cannot present a picker or a share sheet while a modal is closing, so a
- * sheet that opens one stays visible until it has returned.
+ * A bottom sheet. iOS cannot present a picker or a share sheet while a modal is closing, so open
+ * one from `onDismiss`.
  */
 export function Sheet({
   isVisible,
   title,
   onClose,
+  onDismiss,
   illustration,
   children,
   actions,
@@ -56,6 +59,7 @@ export function Sheet({
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
