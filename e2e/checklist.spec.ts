@@ -1,13 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import type { APIRequestContext } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import {
   buildChecklistEntry,
   buildEntryPhoto,
   buildEntryStorageItems,
 } from '../dev/testing/checklistBuilders';
 import { FREE_SCAN_LIMIT } from '../src/types/entitlement';
-import { addGalleryPhoto, openSign, pressButton, seedEntries } from './support/checklistSteps';
+import { addGalleryPhoto, openSign, seedEntries } from './support/checklistSteps';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
 async function exhaustFreeScans(request: APIRequestContext, installId: string) {
   const buffer = await readFile('dev/samples/whole-termite.jpg');

@@ -3,7 +3,8 @@ import { buildSavedScan } from '../dev/testing/historyBuilders';
 import { FREE_SCAN_LIMIT } from '../src/types/entitlement';
 import { expect, test } from './support/fixtures';
 import { getScanRows, openHistory, seedScans, swipeLeft } from './support/historySteps';
-import { completeScan, pressButton } from './support/scanSteps';
+import { pressButton } from './support/pressButton';
+import { completeScan } from './support/scanSteps';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 

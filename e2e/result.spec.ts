@@ -3,7 +3,8 @@ import manifest from '../dev/samples/manifest.json';
 import type { Rect } from '../src/types/geometry';
 import { expect, test } from './support/fixtures';
 import { getScanRows, openHistory } from './support/historySteps';
-import { completeScan, pressButton } from './support/scanSteps';
+import { pressButton } from './support/pressButton';
+import { completeScan } from './support/scanSteps';
 
 const SAMPLE_SIDE_PX = 1200;
 

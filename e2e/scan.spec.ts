@@ -1,11 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 import type { PreviewDriver } from './support/PreviewDriver';
 import {
   completeScan,
   openCamera,
   pickPhoto,
-  pressButton,
   sendPhoto,
   sendPhotoUntilTimeout,
 } from './support/scanSteps';

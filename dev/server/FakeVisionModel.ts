@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { FeatureSet } from '../../src/types/scan';
 import { buildFeatureSet } from '../../server/verdict/buildFeatureSet';
 import {
   ModelReplyError,
   type VisionModel,
   type VisionRequest,
 } from '../../server/vision/visionModel';
+import type { FeatureSet } from '../../src/types/scan';
 import { buildScriptedObservation } from './buildScriptedObservation';
 import type { ScanScript } from './scanScript';
 

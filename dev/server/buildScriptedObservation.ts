@@ -1,7 +1,7 @@
-import type { Rect } from '../../src/types/geometry';
 import { computeImageScale, computeLengthPx } from '../../server/verdict/measurement';
 import type { PhotoObservation } from '../../server/vision/photoObservation';
 import type { VisionRequest } from '../../server/vision/visionModel';
+import type { Rect } from '../../src/types/geometry';
 import { buildObservation, FEATURES_BY_CALL, OBSERVATION_IMAGE_SIZE } from './observationBuilder';
 import { mapObservation, resizeSegment } from './transformObservation';
 

@@ -1,6 +1,6 @@
+import type { PhotoObservation } from '../../server/vision/photoObservation';
 import type { Size } from '../../src/types/geometry';
 import { COIN_DIAMETERS_MM } from '../../src/types/scan';
-import type { PhotoObservation } from '../../server/vision/photoObservation';
 
 export const OBSERVATION_IMAGE_SIZE: Size = { width: 1000, height: 1000 };
 

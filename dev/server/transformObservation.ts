@@ -1,5 +1,5 @@
-import type { Rect, Size } from '../../src/types/geometry';
 import type { PhotoObservation, PixelBox, Segment } from '../../server/vision/photoObservation';
+import type { Rect, Size } from '../../src/types/geometry';
 
 /** Converts `observation` to the pixels of an `image` that shows `sourceRect` of its original. */
 export function mapObservation(

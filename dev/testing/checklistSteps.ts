@@ -1,31 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ChecklistEntry } from '../../src/types/checklist';
 import { createChecklistServices } from './createChecklistServices';
 import type { FakeServices } from './createFakeServices';
 import { renderApp } from './renderApp';
-
-/** Also waits for the promises that the press starts. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressControl } from './screenActions';
 
 export async function openChecklist(services: FakeServices): Promise<void> {
   await renderApp({ services });
-  await pressButton(/^Checklist/);
+  await pressControl(/^Checklist/);
 }
 
 export async function openMudTubes(entries: ChecklistEntry[] = []): Promise<FakeServices> {
   const services = createChecklistServices(entries);
   await openChecklist(services);
-  await pressButton(/^Mud tubes/);
+  await pressControl(/^Mud tubes/);
   return services;
 }
 
 /** Opens the editor of a mud tubes `entry`, or of a new one. */
 export async function openEditor(entry?: ChecklistEntry): Promise<FakeServices> {
   const services = await openMudTubes(entry && [entry]);
-  await pressButton(entry ? /^Edit / : 'Add an entry');
+  await pressControl(entry ? /^Edit / : 'Add an entry');
   return services;
 }
 

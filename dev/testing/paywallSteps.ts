@@ -2,7 +2,7 @@ import { FREE_SCAN_LIMIT } from '../../src/types/entitlement';
 import { buildEntitlement } from './builders';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { renderApp } from './renderApp';
-import { pressControl } from './scanSteps';
+import { pressControl } from './screenActions';
 
 export const TRIAL_BUTTON = 'Start 7-day free trial';
 export const PREMIUM_ENTITLEMENT = buildEntitlement({ isPremium: true, freeUsed: FREE_SCAN_LIMIT });

@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ApiErrorCode } from '../../src/types/api';
-import {
-  completeScan,
-  openCamera,
-  pressButton,
-  sendPhoto,
-  sendPhotoUntilTimeout,
-} from '../support/scanSteps';
+import { pressButton } from '../support/pressButton';
+import { completeScan, openCamera, sendPhoto, sendPhotoUntilTimeout } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 const IDENTIFY_URL = '**/identify';

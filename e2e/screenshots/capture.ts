@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { PreviewSettings } from '../../dev/preview/previewControls';
-import { openCamera, pickPhoto, pressButton } from '../support/scanSteps';
+import { pressButton } from '../support/pressButton';
+import { openCamera, pickPhoto } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 /** The state after pressing `buttonNames` on the insect camera, with a penny. */

@@ -6,7 +6,8 @@ import {
   buildEntryStorageItems,
 } from '../../dev/testing/checklistBuilders';
 import { signSchema, type ChecklistEntry } from '../../src/types/checklist';
-import { addGalleryPhoto, openSign, pressButton, seedEntries } from '../support/checklistSteps';
+import { addGalleryPhoto, openSign, seedEntries } from '../support/checklistSteps';
+import { pressButton } from '../support/pressButton';
 import type { PreviewDriver } from '../support/PreviewDriver';
 import { captureState } from './support/captureState';
 

@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import type { PreviewSettings } from '../../dev/preview/previewControls';
 import manifest from '../../dev/samples/manifest.json';
 import { buildSavedScan, buildScanItems } from '../../dev/testing/historyBuilders';
@@ -11,8 +11,9 @@ import {
 } from '../../server/vision/photoObservation';
 import type { SavedScan, ScanMode } from '../../src/types/scan';
 import { getScanRows, openHistory, seedScans } from '../support/historySteps';
+import { pressButton } from '../support/pressButton';
 import type { PreviewDriver } from '../support/PreviewDriver';
-import { completeScan, pressButton } from '../support/scanSteps';
+import { completeScan } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 type Fixtures = { page: Page; preview: PreviewDriver };

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/scanSteps';
+import { pressButton } from '../support/pressButton';
 import { captureState } from './support/captureState';
 
 function captureScaleState(name: string, title: string, act?: (page: Page) => Promise<void>): void {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildEntryStorageItems, listEntryFileNames } from '../../dev/testing/checklistBuilders';
 import type { ChecklistEntry } from '../../src/types/checklist';
+import { pressButton } from './pressButton';
 import type { PreviewDriver } from './PreviewDriver';
 
 /** Stores `entries` and their photo files. Call it from `beforeLaunch`. */
@@ -14,10 +15,6 @@ export async function seedEntries(
     listEntryFileNames(entries),
     'drawn-termite-four-wings.jpg',
   );
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).first().click();
 }
 
 /** Goes from Home to the detail screen of the sign named `signName`. */

@@ -2,10 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { IDENTIFY_TIMEOUT_MS } from '../../src/helpers/api/createApi';
 import { SCAN_TITLES } from '../../src/helpers/format/scanLabels';
 import type { ScanMode } from '../../src/types/scan';
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './pressButton';
 
 /** From Home to the camera. `reference` is a label of the Scale step. */
 export async function openCamera(

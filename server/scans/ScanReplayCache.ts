@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { createHash } from 'node:crypto';
-import type { ScanResult } from '../../src/types/scan';
+import { FREE_RETRY_MINUTES, type ScanResult } from '../../src/types/scan';
 import type { ScanUpload } from './readScanUpload';
 
-export const REPLAY_TTL_MS = 15 * 60_000;
+export const REPLAY_TTL_MS = FREE_RETRY_MINUTES * 60_000;
 const MAX_REPLAY_COUNT = 10_000;
 
 /** `isPaid` is true when an earlier attempt of the same request returned a verdict. */

@@ -3,7 +3,7 @@ import type { LocalPhoto } from './photo';
 import type { Scan, ScanMode, ScanSetup } from './scan';
 
 /** `upload` is a photo that the server refused for quota. It waits beneath the paywall. */
-export type PaywallOrigin = 'quota' | 'upload' | 'history' | 'save' | 'settings';
+export type PaywallOrigin = 'quota' | 'upload' | 'retake' | 'history' | 'save' | 'settings';
 
 export type RouteParams = {
   Home: undefined;

@@ -7,6 +7,9 @@ export const MAX_UPLOAD_BYTES = 4 * 1024 * 1024;
 export const MIN_LENGTH_MM = 4;
 export const MAX_LENGTH_MM = 40;
 
+/** How long the server answers a repeated `requestId` without charging for it. */
+export const FREE_RETRY_MINUTES = 15;
+
 /** Wings count as equal when shortest / longest is at least this ratio. */
 export const MIN_EQUAL_WING_RATIO = 0.85;
 

@@ -1,8 +1,8 @@
+import { projectRect } from '../../../src/helpers/geometry/rectMath';
 import type { ImageEditor } from '../../../src/types/photo';
 import { assertCropInBounds } from '../../fakes/assertCropInBounds';
 import { createCanvasContext, loadBitmap } from './canvas';
 import type { IndexedDbPhotoFiles } from './IndexedDbPhotoFiles';
-import { computeCroppedRect } from './sampleGeometry';
 
 export function createImageEditor(photoFiles: IndexedDbPhotoFiles): ImageEditor {
   return {
@@ -20,7 +20,7 @@ export function createImageEditor(photoFiles: IndexedDbPhotoFiles): ImageEditor 
 
       const sourceRegion = photoFiles.temporaryFiles.get(source.uri);
       const region = sourceRegion
-        ? { sample: sourceRegion.sample, rect: computeCroppedRect(sourceRegion.rect, source, crop) }
+        ? { sample: sourceRegion.sample, rect: projectRect(crop, source, sourceRegion.rect) }
         : null;
       const uri = photoFiles.createTemporaryFile(blob, region);
       return { uri, width, height, byteCount: blob.size };

@@ -11,15 +11,3 @@ export function computeSensorRect(sample: Size, zoom: number): Rect {
   const height = (width * SENSOR_SIZE.height) / SENSOR_SIZE.width;
   return { x: (sample.width - width) / 2, y: (sample.height - height) / 2, width, height };
 }
-
-/** Converts `crop`, in pixels of an image that shows `imageRect`, to sample pixels. */
-export function computeCroppedRect(imageRect: Rect, imageSize: Size, crop: Rect): Rect {
-  const scaleX = imageRect.width / imageSize.width;
-  const scaleY = imageRect.height / imageSize.height;
-  return {
-    x: imageRect.x + crop.x * scaleX,
-    y: imageRect.y + crop.y * scaleY,
-    width: crop.width * scaleX,
-    height: crop.height * scaleY,
-  };
-}

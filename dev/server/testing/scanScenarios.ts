@@ -1,5 +1,5 @@
-import { request as sendRequest, type ClientRequest, type IncomingMessage } from 'node:http';
 import { once } from 'node:events';
+import { request as sendRequest, type ClientRequest, type IncomingMessage } from 'node:http';
 import { encodeScanForm, type ScanFields } from './apiClient';
 import type { TestServer } from './startTestServer';
 import { waitUntil } from './testResources';

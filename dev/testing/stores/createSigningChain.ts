@@ -1,5 +1,5 @@
-import { generateKeyPairSync, sign, X509Certificate } from 'node:crypto';
 import { KJUR } from 'jsrsasign';
+import { generateKeyPairSync, sign, X509Certificate } from 'node:crypto';
 
 type KeyPair = { publicKey: string; privateKey: string };
 type Subject = KeyPair & { name: string };

@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import { expect, test } from '../../support/fixtures';
 import type { PreviewDriver } from '../../support/PreviewDriver';
 import { findLayoutDefects } from './findLayoutDefects';

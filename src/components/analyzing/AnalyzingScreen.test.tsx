@@ -1,14 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildIdentifyResponse } from '../../../dev/testing/builders';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { completeScan, openCamera, startScan } from '../../../dev/testing/scanSteps';
 import {
-  completeScan,
   connectBackButton,
-  openCamera,
   pressControl,
-  startScan,
   waitUntilUnmounted,
-} from '../../../dev/testing/scanSteps';
+} from '../../../dev/testing/screenActions';
 
 async function renderConsentSheet() {
   const { services } = await renderApp();

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { resetAboveHome } from '../../helpers/scan/resetAboveHome';
 import { useBackInterceptor } from '../../helpers/navigation/useBackInterceptor';
+import { resetAboveHome } from '../../helpers/scan/resetAboveHome';
 import { useHasCaptureScreen } from '../../helpers/scan/useHasCaptureScreen';
 import { useScanSubmission } from '../../helpers/scan/useScanSubmission';
 import type { Scan } from '../../types/scan';

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildEntitlement, buildIdentifyResponse } from '../../../dev/testing/builders';
 import { TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl, startScan, waitUntilUnmounted } from '../../../dev/testing/scanSteps';
+import { startScan } from '../../../dev/testing/scanSteps';
+import { pressControl, waitUntilUnmounted } from '../../../dev/testing/screenActions';
 import type { ApiFailure } from '../../types/api';
 
 async function renderFailure(failure: ApiFailure) {

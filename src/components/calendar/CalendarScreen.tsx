@@ -2,7 +2,7 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../helpers/app/appContext';
-import { useNow } from '../../helpers/calendar/useNow';
+import { useNow } from '../../helpers/app/useNow';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';

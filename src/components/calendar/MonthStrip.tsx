@@ -7,9 +7,9 @@ import type { SavedLocation } from '../../types/zone';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
+import { useBarStyles } from './barStyles';
 import { MonthAxis } from './MonthAxis';
 import { SpeciesTrack } from './SpeciesTrack';
-import { useBarStyles } from './barStyles';
 
 const RARE_TERMITES_NOTICE = {
   title: 'No swarm window here',

@@ -2,10 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useServices, useStores } from '../../helpers/app/appContext';
+import { useStores } from '../../helpers/app/appContext';
+import { useNow } from '../../helpers/app/useNow';
+import { useOpenAppSettings } from '../../helpers/app/useOpenAppSettings';
 import { describeReminder, formatMonthDay } from '../../helpers/calendar/calendarText';
 import { getNextReminder, getNotifiedSeasonYear } from '../../helpers/calendar/getNextReminder';
-import { useNow } from '../../helpers/calendar/useNow';
 import type { SpeciesWindow } from '../../types/zone';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
@@ -16,8 +17,8 @@ type Props = { windows: SpeciesWindow[] };
 
 /** Renders nothing for a zone without windows. */
 export function ReminderCard({ windows }: Props): ReactElement | null {
-  const { links } = useServices();
-  const { reminder, toast } = useStores();
+  const openAppSettings = useOpenAppSettings();
+  const { reminder } = useStores();
   const { record, failure } = useStore(reminder);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const now = useNow();
@@ -27,12 +28,6 @@ export function ReminderCard({ windows }: Props): ReactElement | null {
   function handleChange(isOn: boolean): void {
     setHasSaveFailed(false);
     reminder.setEnabled(isOn).catch(() => setHasSaveFailed(true));
-  }
-
-  function openSettings(): void {
-    links
-      .openAppSettings()
-      .catch(() => toast.show('Couldn’t open Settings. Open it from your home screen.'));
   }
 
   const isDenied = failure === 'permission_denied';
@@ -51,7 +46,7 @@ export function ReminderCard({ windows }: Props): ReactElement | null {
           isOn={record.isEnabled && failure === null}
           onChange={handleChange}
         />
-        {isDenied && <Button label="Open Settings" variant="text" onPress={openSettings} />}
+        {isDenied && <Button label="Open Settings" variant="text" onPress={openAppSettings} />}
       </RowGroup>
       {(hasSaveFailed || failure === 'schedule_failed') && (
         <Notice

@@ -3,12 +3,12 @@ import { renderCalendar } from '../../../dev/testing/renderCalendar';
 import { buildLocation, HONOLULU } from '../../../dev/testing/zoneBuilders';
 
 const getField = () => screen.getByLabelText('ZIP code');
-const pressButton = (name: string | RegExp) =>
+const pressControl = (name: string | RegExp) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function submitZip(text: string) {
   fireEvent.changeText(getField(), text);
-  await pressButton(/^(Show my calendar|Save ZIP code)$/);
+  await pressControl(/^(Show my calendar|Save ZIP code)$/);
 }
 
 test('the field has a number pad', async () => {
@@ -67,7 +67,7 @@ test('Try again succeeds once the phone is back online', async () => {
   await submitZip('70112');
   network.isOnline = true;
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('New Orleans, LA')).toBeOnTheScreen();
 });
@@ -94,9 +94,9 @@ test('a failed write is shown', async () => {
 test('Cancel keeps the saved ZIP code when the response arrives later', async () => {
   const { api } = await renderCalendar(buildLocation());
   const pendingResponse = api.zoneRoute.holdResponse();
-  await pressButton(/^Change ZIP code/);
+  await pressControl(/^Change ZIP code/);
   await submitZip('96813');
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   await act(async () => pendingResponse.respondWith(HONOLULU));
 

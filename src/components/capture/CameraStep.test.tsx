@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { openCamera, pressControl } from '../../../dev/testing/scanSteps';
+import { openCamera } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 async function renderCamera(services = createFakeServices()) {
   await renderApp({ services });

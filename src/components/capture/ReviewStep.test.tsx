@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { openCamera, sendPhoto } from '../../../dev/testing/scanSteps';
 import {
   connectBackButton,
-  openCamera,
   pressControl,
-  sendPhoto,
   waitUntilUnmounted,
-} from '../../../dev/testing/scanSteps';
+} from '../../../dev/testing/screenActions';
 
 async function renderPreview(source: 'Take photo' | 'Gallery' = 'Take photo') {
   const { services } = await renderApp();

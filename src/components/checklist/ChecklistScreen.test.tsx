@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { buildChecklistEntry, buildEntryPhoto } from '../../../dev/testing/checklistBuilders';
-import { openChecklist, pressButton } from '../../../dev/testing/checklistSteps';
+import { openChecklist } from '../../../dev/testing/checklistSteps';
 import { createChecklistServices } from '../../../dev/testing/createChecklistServices';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/screenActions';
 import { buildLocation } from '../../../dev/testing/zoneBuilders';
 import { encodeRecord } from '../../helpers/storage/recordCodec';
 import { signSchema } from '../../types/checklist';
@@ -12,13 +13,13 @@ async function openExport(
   services = createChecklistServices([buildChecklistEntry({ photos: [buildEntryPhoto()] })]),
 ) {
   await openChecklist(services);
-  await pressButton('Export for an inspector');
+  await pressControl('Export for an inspector');
   return services;
 }
 
 /** Presses Share, and reports the end of the sheet's fade as iOS does. */
 async function pressShare() {
-  await pressButton('Share');
+  await pressControl('Share');
   await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss'));
 }
 
@@ -83,7 +84,7 @@ describe('export', () => {
   test('closes the sheet before it shares on iOS', async () => {
     const { sharing } = await openExport();
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(screen.queryByText('Send to an inspector')).toBeNull();
     expect(sharing.sharedContents).toEqual([]);
@@ -93,7 +94,7 @@ describe('export', () => {
     const { sharing } = await openExport();
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
 
-    await pressButton('Share');
+    await pressControl('Share');
     platform.restore();
 
     expect(sharing.sharedContents).toHaveLength(1);
@@ -102,7 +103,7 @@ describe('export', () => {
   test('shares nothing after Cancel', async () => {
     const { sharing } = await openExport();
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss'));
 
     expect(sharing.sharedContents).toEqual([]);

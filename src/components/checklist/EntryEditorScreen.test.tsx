@@ -1,19 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { buildChecklistEntry } from '../../../dev/testing/checklistBuilders';
-import {
-  openChecklist,
-  openEditor,
-  pressButton,
-  typeText,
-} from '../../../dev/testing/checklistSteps';
+import { openChecklist, openEditor, typeText } from '../../../dev/testing/checklistSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 describe('saving', () => {
   test('shows the new entry in the list', async () => {
     await openEditor();
     typeText('Location', 'Garage');
 
-    await pressButton('Save entry');
+    await pressControl('Save entry');
 
     expect(await screen.findByRole('button', { name: 'Edit Garage' })).toBeOnTheScreen();
   });
@@ -22,7 +18,7 @@ describe('saving', () => {
     const services = await openEditor(buildChecklistEntry({ status: 'found' }));
     fireEvent.press(screen.getByRole('radio', { name: 'Not found' }));
 
-    await pressButton('Save entry');
+    await pressControl('Save entry');
 
     await openChecklist(services);
     expect(screen.getByRole('button', { name: 'Mud tubes, Not found' })).toBeOnTheScreen();
@@ -33,7 +29,7 @@ describe('saving', () => {
     typeText('Note', 'Three tubes');
     storage.shouldFailWrites = true;
 
-    await pressButton('Save entry');
+    await pressControl('Save entry');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save this entry/);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Three tubes');
@@ -43,10 +39,10 @@ describe('saving', () => {
     const { storage } = await openEditor();
     typeText('Location', 'Garage');
     storage.shouldFailWrites = true;
-    await pressButton('Save entry');
+    await pressControl('Save entry');
     storage.shouldFailWrites = false;
 
-    await pressButton('Save entry');
+    await pressControl('Save entry');
 
     expect(await screen.findByRole('button', { name: 'Edit Garage' })).toBeOnTheScreen();
   });
@@ -70,7 +66,7 @@ describe('leaving', () => {
   test('without changes does not ask', async () => {
     await openEditor();
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Add an entry' })).toBeOnTheScreen();
   });
@@ -90,18 +86,18 @@ describe('leaving', () => {
     await openEditor();
     typeText('Location', 'Garage');
 
-    await pressButton('Back');
-    await pressButton('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Garage');
   });
 
   test('with changes discards them and their files once confirmed', async () => {
     const { photoFiles } = await openEditor();
-    await pressButton('Gallery');
+    await pressControl('Gallery');
 
-    await pressButton('Back');
-    await pressButton('Discard changes');
+    await pressControl('Back');
+    await pressControl('Discard changes');
 
     expect(await screen.findByRole('button', { name: 'Add an entry' })).toBeOnTheScreen();
     expect(photoFiles.fileNames.checklist.size).toBe(0);
@@ -113,10 +109,10 @@ describe('after a relaunch', () => {
     const services = await openEditor();
     typeText('Location', 'Garage');
     services.photoPicker.pickFromGallery = () => new Promise(() => undefined);
-    await pressButton('Gallery');
+    await pressControl('Gallery');
 
     await openChecklist(services);
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Garage');
   });
@@ -133,11 +129,11 @@ describe('after a relaunch', () => {
 
   test('saving a recovered draft stores its photo and withdraws the offer', async () => {
     const services = await openEditor();
-    await pressButton('Gallery');
+    await pressControl('Gallery');
     await openChecklist(services);
-    await pressButton('Continue');
+    await pressControl('Continue');
 
-    await pressButton('Save entry');
+    await pressControl('Save entry');
 
     expect(await screen.findByRole('button', { name: /^Mud tubes, Found/ })).toBeOnTheScreen();
     expect(screen.queryByText('Unsaved entry')).not.toBeOnTheScreen();
@@ -146,11 +142,11 @@ describe('after a relaunch', () => {
 
   test('a discarded draft leaves no file', async () => {
     const services = await openEditor();
-    await pressButton('Gallery');
+    await pressControl('Gallery');
     await openChecklist(services);
 
-    await pressButton('Discard');
-    await pressButton('Discard changes');
+    await pressControl('Discard');
+    await pressControl('Discard changes');
 
     expect(services.photoFiles.fileNames.checklist.size).toBe(0);
   });

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildChecklistEntry, buildEntryPhoto } from '../../../dev/testing/checklistBuilders';
-import {
-  openChecklist,
-  openEditor,
-  openMudTubes,
-  pressButton,
-} from '../../../dev/testing/checklistSteps';
+import { openChecklist, openEditor, openMudTubes } from '../../../dev/testing/checklistSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 function listPhotoUris(): string[] {
   return screen.getAllByTestId('photo').map((image) => image.props.source.uri);
@@ -27,7 +23,7 @@ test('a sign without entries shows the whole guide', async () => {
 test('a sign with entries shows the rest of the guide on request', async () => {
   await openMudTubes([buildChecklistEntry()]);
 
-  await pressButton('More about this sign');
+  await pressControl('More about this sign');
 
   expect(screen.getByText(/Mud dauber/)).toBeOnTheScreen();
 });
@@ -35,7 +31,7 @@ test('a sign with entries shows the rest of the guide on request', async () => {
 test('one press marks a sign as not found and returns to the checklist', async () => {
   await openMudTubes();
 
-  await pressButton('Mark as not found');
+  await pressControl('Mark as not found');
 
   expect(await screen.findByRole('button', { name: 'Mud tubes, Not found' })).toBeOnTheScreen();
 });
@@ -44,7 +40,7 @@ test('a failed "not found" is reported', async () => {
   const { storage } = await openMudTubes();
   storage.shouldFailWrites = true;
 
-  await pressButton('Mark as not found');
+  await pressControl('Mark as not found');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
 });
@@ -52,7 +48,7 @@ test('a failed "not found" is reported', async () => {
 test('a found sign offers the inspector link', async () => {
   const { links } = await openMudTubes([buildChecklistEntry()]);
 
-  await pressButton('Find a licensed inspector');
+  await pressControl('Find a licensed inspector');
 
   expect(links.openedUrls).toEqual([expect.stringContaining('inspector')]);
 });
@@ -76,7 +72,7 @@ describe('a photo', () => {
     const photo = buildEntryPhoto();
     await openMudTubes([buildChecklistEntry({ photos: [photo] })]);
 
-    await pressButton('View photo 1');
+    await pressControl('View photo 1');
 
     expect(listPhotoUris()).toContain(`file:///documents/checklist/${photo.imageFileName}`);
   });
@@ -91,12 +87,12 @@ describe('a photo', () => {
 
   test('survives a changed documents directory', async () => {
     const services = await openEditor();
-    await pressButton('Gallery');
-    await pressButton('Save entry');
+    await pressControl('Gallery');
+    await pressControl('Save entry');
     services.photoFiles.documentsRoot = 'file:///updated';
 
     await openChecklist(services);
-    await pressButton(/^Mud tubes/);
+    await pressControl(/^Mud tubes/);
 
     expect(() => services.photoFiles.assertFileExists(listPhotoUris()[0]!)).not.toThrow();
   });
@@ -105,14 +101,14 @@ describe('a photo', () => {
 describe('deleting an entry', () => {
   async function pressDelete() {
     const services = await openMudTubes([buildChecklistEntry({ photos: [buildEntryPhoto()] })]);
-    await pressButton('Delete North wall');
+    await pressControl('Delete North wall');
     return services;
   }
 
   test('removes it and its files once confirmed', async () => {
     const { photoFiles } = await pressDelete();
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(screen.queryByText('North wall')).not.toBeOnTheScreen();
     expect(photoFiles.fileNames.checklist.size).toBe(0);
@@ -121,7 +117,7 @@ describe('deleting an entry', () => {
   test('keeps it when canceled', async () => {
     await pressDelete();
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('North wall')).toBeOnTheScreen();
   });
@@ -130,7 +126,7 @@ describe('deleting an entry', () => {
     const { storage } = await pressDelete();
     storage.shouldFailWrites = true;
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Couldn’t delete the entry. Try again.')).toBeOnTheScreen();
     expect(screen.getByText('North wall')).toBeOnTheScreen();

@@ -21,6 +21,7 @@ import { RestoreSheet } from './RestoreSheet';
 
 const SUBTITLES: Record<PaywallOrigin, string> = {
   quota: `You’ve used your ${FREE_SCAN_LIMIT} free checks.`,
+  retake: 'Retake this photo, and as many as you need.',
   upload: 'Check this photo, and every one after it.',
   history: 'Keep every check, with its photo.',
   save: 'Save this result, and every one after it.',

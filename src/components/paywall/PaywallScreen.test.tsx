@@ -4,7 +4,7 @@ import { buildEntitlement } from '../../../dev/testing/builders';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { openQuotaPaywall, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 afterEach(() => jest.restoreAllMocks());
 

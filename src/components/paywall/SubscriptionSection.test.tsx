@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { PREMIUM_ENTITLEMENT, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 async function openSettings({ isPremium = false } = {}) {
   const services = createFakeServices();

@@ -12,6 +12,7 @@ const TITLE = 'Premium is on';
 
 const SUBTITLES: Record<PaywallOrigin, string> = {
   quota: 'Thank you. Your next check is ready.',
+  retake: 'Thank you. You can retake your photo now.',
   upload: 'Thank you. Your photo is waiting.',
   history: 'Thank you. Your history is unlocked.',
   save: 'Thank you. Your result is waiting.',

@@ -6,7 +6,7 @@ import {
   TRIAL_BUTTON,
 } from '../../../dev/testing/paywallSteps';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 describe('a purchase', () => {
   test('buys the selected plan', async () => {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { getDistance } from '../../helpers/geometry/rectMath';
 import type { Annotation } from '../../helpers/result/annotations';
 import {
   BOX_RADIUS,
   type Leader,
   type PlacedAnnotation,
 } from '../../helpers/result/placeAnnotations';
-import { getDistance } from '../../helpers/result/rectMath';
 import { createThemedStyles } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 import type { Rect } from '../../types/geometry';

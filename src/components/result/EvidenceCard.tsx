@@ -6,9 +6,9 @@ import {
   type ModelName,
   type ModelReading,
 } from '../../helpers/result/modelReadings';
-import { useIsNarrow } from '../../helpers/result/useIsNarrow';
 import { createThemedStyles } from '../../styles/theme';
 import { CARD_SHADOW, radii, spacing } from '../../styles/tokens';
+import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
 import type { Scan } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -35,7 +35,7 @@ export function EvidenceCard({
   onPhotoError,
 }: Props): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowForText();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const names = getModelReadings(scan).map(({ name }) => name);
   const { title, caption } = describeLength(scan.mode, reading.features);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { buildRect, padRect, projectRect } from '../../helpers/geometry/rectMath';
 import { buildAnnotations } from '../../helpers/result/annotations';
 import { getImageSize } from '../../helpers/result/modelReadings';
 import { BOX_PADDING } from '../../helpers/result/placeAnnotations';
-import { buildRect, padRect, projectRect } from '../../helpers/result/rectMath';
 import type { Size } from '../../types/geometry';
 import type { FeatureSet, Scan } from '../../types/scan';
 import { PhotoViewer } from '../common/PhotoViewer';

@@ -6,7 +6,7 @@ import {
   buildWingFeatures,
 } from '../../../dev/testing/resultBuilders';
 import { openResult } from '../../../dev/testing/resultSteps';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 import { DISCLAIMER } from '../../helpers/format/scanLabels';
 
 const INSPECTOR_BUTTON = 'Find a licensed inspector';

@@ -29,7 +29,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
 
   function retakePhoto(): void {
     if (canScan) navigation.replace('Capture', { setup });
-    else navigation.navigate('Paywall', { origin: 'quota', resumeMode: mode });
+    else navigation.navigate('Paywall', { origin: 'retake' });
   }
 
   function retryScan(): void {

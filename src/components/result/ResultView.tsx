@@ -5,9 +5,9 @@ import { useServices, useStores } from '../../helpers/app/appContext';
 import { DISCLAIMER, MODE_LABELS } from '../../helpers/format/scanLabels';
 import { getModelReadings, type ModelName } from '../../helpers/result/modelReadings';
 import { buildShareContent, formatScanDate } from '../../helpers/result/shareContent';
-import { useIsNarrow } from '../../helpers/result/useIsNarrow';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
 import type { Scan } from '../../types/scan';
 import { Footnote } from '../common/Footnote';
 import { IconButton } from '../common/IconButton';
@@ -42,7 +42,7 @@ export function ResultView({
   const { colors } = useTheme();
   const { sharing } = useServices();
   const { toast } = useStores();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowForText();
   const [modelName, setModelName] = useState<ModelName>('Model A');
   const [isPhotoMissing, setIsPhotoMissing] = useState(false);
 

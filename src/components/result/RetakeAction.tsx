@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../helpers/entitlement/useEntitlement';
 import { spacing } from '../../styles/tokens';
 import { FREE_SCAN_LIMIT } from '../../types/entitlement';
+import { FREE_RETRY_MINUTES } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -40,7 +41,9 @@ export function RetryAction({ onPress }: Props): ReactElement {
   return (
     <View style={styles.action}>
       <Button label="Try again" icon={RotateCw} onPress={onPress} />
-      {!isPremium && <CostCaption text="It’s free within 15 minutes of your check." />}
+      {!isPremium && (
+        <CostCaption text={`It’s free within ${FREE_RETRY_MINUTES} minutes of your check.`} />
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { buildSavedScan } from '../../../dev/testing/historyBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { ANT_FEATURES, buildRuleScan } from '../../../dev/testing/resultBuilders';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 import { seedScans } from '../../../dev/testing/seedScans';
 
 async function openSavedResult(scan = buildSavedScan()) {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrow } from '../../helpers/result/useIsNarrow';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
 import { AppText } from '../common/AppText';
 
 export const GLYPH_COLUMN_WIDTH = 40;
@@ -21,7 +21,7 @@ type Props = {
 /** A row of the feature table. In a narrow window the title has a line of its own. */
 export function TableRow({ title, glyphs, cells, accessibilityLabel }: Props): ReactElement {
   const { isLargeText } = useTheme();
-  const isStacked = useIsNarrow() || isLargeText;
+  const isStacked = useIsNarrowForText() || isLargeText;
   const isTitleAbove = isStacked && (isLargeText || Boolean(glyphs));
   const titleText = title !== undefined && <AppText variant="headline">{title}</AppText>;
   return (

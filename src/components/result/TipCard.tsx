@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTips } from '../../helpers/result/tipText';
-import { useIsNarrow } from '../../helpers/result/useIsNarrow';
 import { createThemedStyles } from '../../styles/theme';
 import { CARD_SHADOW, radii, spacing } from '../../styles/tokens';
+import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
 import type { Scan } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Illustration } from '../common/Illustration';
@@ -13,7 +13,7 @@ type Props = { scan: Scan; action?: ReactNode };
 
 export function TipCard({ scan, action }: Props): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowForText();
   const tips = getTips(scan);
   const isCompact = isNarrow || tips.length > 1;
   const heading = (

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildIdentifyResponse } from '../../../dev/testing/builders';
 import { ANT_FEATURES, buildRuleResponse } from '../../../dev/testing/resultBuilders';
 import { openResult } from '../../../dev/testing/resultSteps';
-import { pressControl, sendPhoto } from '../../../dev/testing/scanSteps';
+import { sendPhoto } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 const DISAGREEMENT = buildRuleResponse({}, ANT_FEATURES);
 const MODEL_FAILURE = buildRuleResponse({}, null);
@@ -47,6 +48,15 @@ describe('Retake', () => {
     await pressControl('Retake photo');
 
     expect(screen.getByText('Swarmlens Premium')).toBeOnTheScreen();
+  });
+
+  test('keeps the result when that paywall is closed', async () => {
+    await openResult({ response: { ...DISAGREEMENT, freeUsed: 3 } });
+    await pressControl('Retake photo');
+
+    await pressControl('Close');
+
+    expect(await screen.findByRole('button', { name: 'Retake photo' })).toBeOnTheScreen();
   });
 });
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/testing/createFakeServices';
 import { PREMIUM_ENTITLEMENT, TRIAL_BUTTON } from '../../../dev/testing/paywallSteps';
 import { openResult } from '../../../dev/testing/resultSteps';
-import { pressControl } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 const SAVE_BUTTON = 'Save to history';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressControl, sendPhoto } from '../../../dev/testing/scanSteps';
+import { sendPhoto } from '../../../dev/testing/scanSteps';
+import { pressControl } from '../../../dev/testing/screenActions';
 
 async function openScaleStep() {
   const { services } = await renderApp();

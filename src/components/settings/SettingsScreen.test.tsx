@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createVersion1Services } from '../../../dev/testing/createVersion1Services';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
+import { pressControl } from '../../../dev/testing/screenActions';
 
 async function openSettings() {
   const { services } = await renderApp({ services: createVersion1Services() });
-  pressButton('Settings');
+  await pressControl('Settings');
   await screen.findByText('Your data');
   return services;
 }
@@ -40,16 +37,16 @@ test('a consent change that cannot be saved says so', async () => {
 test('Clear all data asks first, and says that the free count and Premium stay', async () => {
   await openSettings();
 
-  pressButton(/^Clear all data/);
+  await pressControl(/^Clear all data/);
 
   expect(screen.getByText(/free checks and Premium stay/)).toBeOnTheScreen();
 });
 
 test('confirming Clear all data deletes the stored data', async () => {
   const { storage } = await openSettings();
-  pressButton(/^Clear all data/);
+  await pressControl(/^Clear all data/);
 
-  pressButton('Delete everything');
+  await pressControl('Delete everything');
 
   await screen.findByText('Your data was cleared.');
   expect(storage.items.has('location')).toBe(false);
@@ -57,18 +54,18 @@ test('confirming Clear all data deletes the stored data', async () => {
 
 test('the Privacy screen opens the privacy policy', async () => {
   const { appInfo, links } = await openSettings();
-  pressButton(/^Privacy/);
+  await pressControl(/^Privacy/);
 
-  pressButton('Read the privacy policy');
+  await pressControl('Read the privacy policy');
 
   expect(links.openedUrls).toEqual([appInfo.privacyUrl]);
 });
 
 test('the Credits screen shows the text of a license', async () => {
   await openSettings();
-  pressButton(/^Credits/);
+  await pressControl(/^Credits/);
 
-  pressButton(/^Figtree/);
+  await pressControl(/^Figtree/);
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

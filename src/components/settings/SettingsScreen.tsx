@@ -1,7 +1,7 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import logoMark from '../../../assets/illustrations/logo-mark.png';

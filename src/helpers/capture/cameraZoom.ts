@@ -1,5 +1,5 @@
 import type { CameraCapabilities } from '../../types/camera';
-import { clampValue } from '../zoom/viewport';
+import { clampValue } from '../geometry/rectMath';
 
 /** At 2× the subject fills the frame from a distance at which the main lens can focus. */
 export const INITIAL_CAMERA_ZOOM = 2;

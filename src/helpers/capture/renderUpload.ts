@@ -2,8 +2,8 @@ import type { Rect, Size } from '../../types/geometry';
 import type { LocalPhoto } from '../../types/photo';
 import { MAX_IMAGE_SIDE_PX, MAX_UPLOAD_BYTES } from '../../types/scan';
 import type { AppServices } from '../../types/services';
+import { clampValue } from '../geometry/rectMath';
 import { renderPhoto } from '../photos/renderPhoto';
-import { clampValue } from '../zoom/viewport';
 import type { RenderFailure } from './captureState';
 
 /** Below this, the antenna of an insect beside a coin is about one pixel wide. */

@@ -3,9 +3,9 @@ import type { Rect, Size } from '../../types/geometry';
 import { COIN_DIAMETERS_MM, type BoxLabel, type FeatureSet, type Scan } from '../../types/scan';
 import { formatMillimeters } from '../format/formatLength';
 import { COIN_LABELS } from '../format/scanLabels';
+import { convertBoxToPixels, getBoundingRect } from '../geometry/rectMath';
 import { FEATURE_VALUE_LABELS } from './featureText';
 import { getImageSize } from './modelReadings';
-import { convertBoxToPixels, getBoundingRect } from './rectMath';
 import { compareWings } from './wingComparison';
 
 /** Above this count, every wing has a box but only the longest and the shortest have a label. */

@@ -3,9 +3,9 @@ import { buildFeatureSet, buildScan } from '../../../dev/testing/builders';
 import { buildSampleScans } from '../../../dev/testing/resultBuilders';
 import type { Rect } from '../../types/geometry';
 import { boxLabelSchema, scanModeSchema, type Scan } from '../../types/scan';
+import { buildRect, intersectRects, padRect, projectRect } from '../geometry/rectMath';
 import { computeEvidenceLayout, type EvidenceLayout } from './evidenceLayout';
 import { getImageSize } from './modelReadings';
-import { buildRect, intersectRects, padRect, projectRect } from './rectMath';
 import { getSubjectBounds, getThumbnailCrop } from './subjectBounds';
 
 const TOLERANCE = 0.01;

@@ -1,8 +1,8 @@
 import { buildScan } from '../../../dev/testing/builders';
 import { buildRuleScan, buildWingFeatures } from '../../../dev/testing/resultBuilders';
 import type { FeatureSet, Scan } from '../../types/scan';
+import { buildRect, getArea, intersectRects } from '../geometry/rectMath';
 import { computeEvidenceLayout } from './evidenceLayout';
-import { buildRect, getArea, intersectRects } from './rectMath';
 
 const FRAME_WIDTH = 350;
 

@@ -1,11 +1,17 @@
 import type { Rect, Size } from '../../types/geometry';
 import type { Scan } from '../../types/scan';
+import {
+  buildRect,
+  clampBetween,
+  getArea,
+  intersectRects,
+  projectRect,
+} from '../geometry/rectMath';
 import { buildAnnotations } from './annotations';
 import { FRAME_INSET, getMinFrameHeight, listArrangements, type Slot } from './labelSlots';
 import { getImageSize, getModelReadings, type ModelName } from './modelReadings';
 import { placeAnnotations, type PlacedAnnotation } from './placeAnnotations';
 import { placeImage } from './placeImage';
-import { buildRect, clampBetween, getArea, intersectRects, projectRect } from './rectMath';
 import { getFeatureBounds, getSubjectBounds } from './subjectBounds';
 
 const FRAME_ASPECT_RATIO = 1.12;

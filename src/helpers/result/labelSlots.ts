@@ -1,5 +1,5 @@
 import type { Point, Rect, Size } from '../../types/geometry';
-import { buildRect, getCenter, getNearestPoint, padRect } from './rectMath';
+import { buildRect, getCenter, getNearestPoint, padRect } from '../geometry/rectMath';
 
 export const FRAME_INSET = 10;
 const SLOT_GAP = 6;

@@ -1,6 +1,4 @@
 import type { Point, Rect, Size } from '../../types/geometry';
-import type { Annotation, LabelText } from './annotations';
-import { assignSlots, FRAME_INSET, type Slot } from './labelSlots';
 import {
   buildRect,
   getCenter,
@@ -9,7 +7,9 @@ import {
   intersectRects,
   padRect,
   projectRect,
-} from './rectMath';
+} from '../geometry/rectMath';
+import type { Annotation, LabelText } from './annotations';
+import { assignSlots, FRAME_INSET, type Slot } from './labelSlots';
 
 /** Keeps a box's outline off the feature, and a very small box visible. */
 export const BOX_PADDING = 3;

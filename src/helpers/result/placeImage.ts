@@ -1,6 +1,5 @@
 import type { Rect, Size } from '../../types/geometry';
-import { getFitScale } from '../zoom/viewport';
-import { clampBetween, getCenter } from './rectMath';
+import { getFitScale, clampBetween, getCenter } from '../geometry/rectMath';
 
 /** Points per pixel. Above it, a small subject only gets blurrier. */
 const MAX_SCALE = 1.5;

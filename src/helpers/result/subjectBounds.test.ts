@@ -1,5 +1,5 @@
 import { buildRuleScan } from '../../../dev/testing/resultBuilders';
-import { getCenter } from './rectMath';
+import { getCenter } from '../geometry/rectMath';
 import { getSubjectBounds, getThumbnailCrop } from './subjectBounds';
 
 const ANTENNAE = { label: 'antennae', x: 0.3, y: 0.2, w: 0.1, h: 0.1 } as const;

@@ -1,7 +1,5 @@
 import type { Rect } from '../../types/geometry';
 import type { BoxLabel, Scan } from '../../types/scan';
-import { buildAnnotations, mergeBoxes } from './annotations';
-import { getImageSize, getModelReadings } from './modelReadings';
 import {
   buildRect,
   clampBetween,
@@ -9,7 +7,9 @@ import {
   getCenter,
   intersectRects,
   padRect,
-} from './rectMath';
+} from '../geometry/rectMath';
+import { buildAnnotations, mergeBoxes } from './annotations';
+import { getImageSize, getModelReadings } from './modelReadings';
 
 const THUMBNAIL_ZOOM_OUT = 1.15;
 const MIN_THUMBNAIL_SIDE_PX = 160;

@@ -1,18 +1,10 @@
 import type { Point, Rect, Size } from '../../types/geometry';
+import { clampValue, getFitScale } from '../geometry/rectMath';
 
 /** `zoom` 1 fits the whole image. `center` is the image pixel at the center of the view. */
 export type Viewport = { zoom: number; center: Point };
 
 export type ZoomLayout = { imageSize: Size; viewSize: Size; maxZoom: number };
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-/** The scale at which the whole of `contentSize` fits inside `viewSize`. */
-export function getFitScale(contentSize: Size, viewSize: Size): number {
-  return Math.min(viewSize.width / contentSize.width, viewSize.height / contentSize.height);
-}
 
 /** View points per image pixel. */
 function getDisplayScale(zoom: number, { imageSize, viewSize }: ZoomLayout): number {

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { useServices } from '../app/appContext';
+import { useServices } from './appContext';
 
 /** The current time. The component renders again when the app returns to the foreground. */
 export function useNow(): Date {

@@ -1,6 +1,14 @@
 import type { Point, Rect, Size } from '../../types/geometry';
 import type { NormalizedBox } from '../../types/scan';
-import { clampValue } from '../zoom/viewport';
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** The scale at which the whole of `contentSize` fits inside `viewSize`. */
+export function getFitScale(contentSize: Size, viewSize: Size): number {
+  return Math.min(viewSize.width / contentSize.width, viewSize.height / contentSize.height);
+}
 
 /** Limits `value` to the range between the two bounds, which may be in either order. */
 export function clampBetween(value: number, boundA: number, boundB: number): number {
@@ -69,11 +77,12 @@ export function convertBoxToPixels({ x, y, w, h }: NormalizedBox, image: Size): 
 
 /** Converts `rect` from pixels of `image` to the coordinates in which `imageRect` is given. */
 export function projectRect(rect: Rect, image: Size, imageRect: Rect): Rect {
-  const scale = imageRect.width / image.width;
+  const scaleX = imageRect.width / image.width;
+  const scaleY = imageRect.height / image.height;
   return {
-    x: imageRect.x + rect.x * scale,
-    y: imageRect.y + rect.y * scale,
-    width: rect.width * scale,
-    height: rect.height * scale,
+    x: imageRect.x + rect.x * scaleX,
+    y: imageRect.y + rect.y * scaleY,
+    width: rect.width * scaleX,
+    height: rect.height * scaleY,
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../app/appContext';
+import { useServices } from './appContext';
 
 export function useIsForeground(): boolean {
   const { lifecycle } = useServices();
