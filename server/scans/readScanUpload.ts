@@ -35,12 +35,18 @@ function createPayloadTooLargeError(): ApiError {
   return new ApiError('payload_too_large', `image exceeds MAX_UPLOAD_BYTES ${MAX_UPLOAD_BYTES}`);
 }
 
+/** A blank field counts as absent. A value read from a file often ends with a newline. */
+function normalizeFieldValue(value: unknown): unknown {
+  return typeof value === 'string' ? value.trim() || undefined : value;
+}
+
 async function readFormParts(request: FastifyRequest): Promise<Record<string, unknown>> {
   const form: Record<string, unknown> = {};
   try {
     // The iterator throws after a truncated file, even when toBuffer() did not.
     for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
-      form[part.fieldname] = part.type === 'file' ? await part.toBuffer() : part.value;
+      form[part.fieldname] =
+        part.type === 'file' ? await part.toBuffer() : normalizeFieldValue(part.value);
     }
     return form;
   } catch (error) {

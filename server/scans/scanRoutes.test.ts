@@ -73,6 +73,22 @@ describe('POST /identify', () => {
     expect(status).toBe(200);
   });
 
+  it.each(['coinType', 'requestId'])('treats an empty %s as absent', async (fieldName) => {
+    const app = await startTestServer();
+
+    const { status } = await app.scan({ [fieldName]: '' });
+
+    expect(status).toBe(200);
+  });
+
+  it('counts the scan for an installId that ends with a newline', async () => {
+    const app = await startTestServer();
+
+    await app.scan({ installId: `${app.installId}\n` });
+
+    expect((await app.getEntitlement()).freeUsed).toBe(1);
+  });
+
   it('ignores coinType when the reference is not a coin', async () => {
     const app = await startTestServer();
 
