@@ -18,6 +18,7 @@ import { CaptureScreen } from './capture/CaptureScreen';
 import { ChecklistScreen } from './checklist/ChecklistScreen';
 import { EntryEditorScreen } from './checklist/EntryEditorScreen';
 import { SignDetailScreen } from './checklist/SignDetailScreen';
+import { DoubleTapGuard } from './common/DoubleTapGuard';
 import { GuidanceScreen } from './guidance/GuidanceScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
@@ -68,6 +69,12 @@ export function AppNavigator({ onStateChange }: Props): ReactElement {
       onStateChange={onStateChange}
     >
       <Stack.Navigator
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <DoubleTapGuard key={state.routes[state.index]?.key} />
+          </>
+        )}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },

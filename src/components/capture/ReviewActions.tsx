@@ -6,6 +6,7 @@ import type { ScanSetup } from '../../types/scan';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Columns } from '../common/Columns';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Footnote } from '../common/Footnote';
 import { Notice } from '../common/Notice';
 
@@ -57,6 +58,7 @@ export function ReviewActions({ setup, state, onEvent, onUse }: Props): ReactEle
           onPress={onUse}
         />
       </Columns>
+      <DoubleTapGuard />
     </>
   );
 }
