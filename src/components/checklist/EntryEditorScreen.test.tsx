@@ -151,3 +151,18 @@ describe('after a relaunch', () => {
     expect(services.photoFiles.fileNames.checklist.size).toBe(0);
   });
 });
+
+describe('a press on the reminder', () => {
+  test('during a save leaves the editor on return from the Calendar', async () => {
+    const { notifications } = await openEditor();
+    typeText('Location', 'Garage');
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Save entry' }));
+      notifications.press();
+    });
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Edit Garage' })).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Sign } from '../../types/checklist';
@@ -25,6 +30,7 @@ type EntryEditor = EntryDraftControls & {
 
 export function useEntryEditor(sign: Sign, entryId: string | undefined): EntryEditor {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { checklist } = useStores();
   const discardDraft = useDiscardDraft();
   const draftControls = useEntryDraft(sign, entryId);
@@ -46,8 +52,8 @@ export function useEntryEditor(sign: Sign, entryId: string | undefined): EntryEd
 
   // An effect, so that usePreventRemove is already off.
   useEffect(() => {
-    if (saveStatus === 'saved' && navigation.isFocused()) navigation.goBack();
-  }, [navigation, saveStatus]);
+    if (saveStatus === 'saved' && isFocused) navigation.goBack();
+  }, [isFocused, navigation, saveStatus]);
 
   return {
     ...draftControls,
