@@ -110,3 +110,20 @@ test('scrolling reaches the last of 200 entries', async ({ page, preview }) => {
     await expect(page.getByText('Oldest entry')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [100] });
 });
+
+test('a press on the reminder shows the Calendar without the editor’s sheet', async ({
+  page,
+  preview,
+}) => {
+  await preview.openApp();
+  await openSign(page, 'Frass');
+  await pressButton(page, 'Add an entry');
+  await page.getByRole('textbox', { name: 'Location' }).fill('Attic');
+  await pressButton(page, 'Back');
+  await page.getByText('Discard your changes?').waitFor();
+
+  await preview.pressNotification();
+
+  await expect(page.getByRole('heading', { name: 'Swarm calendar' })).toBeVisible();
+  await expect(page.getByText('Discard your changes?')).toBeHidden();
+});

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useBackInterceptor } from '../../helpers/navigation/useBackInterceptor';
 import { resetAboveHome } from '../../helpers/scan/resetAboveHome';
@@ -12,7 +11,6 @@ import { ScanProgress } from './ScanProgress';
 
 export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>): ReactElement {
   const request = route.params;
-  const isFocused = useIsFocused();
   const hasCaptureScreen = useHasCaptureScreen();
 
   function showResult(scan: Scan): void {
@@ -42,11 +40,7 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
   return (
     <>
       <ScanProgress request={request} isAwaitingConsent={isAwaitingConsent} onCancel={goBack} />
-      <ConsentSheet
-        isVisible={isAwaitingConsent && isFocused}
-        onAgree={grantConsent}
-        onDecline={goBack}
-      />
+      <ConsentSheet isVisible={isAwaitingConsent} onAgree={grantConsent} onDecline={goBack} />
     </>
   );
 }

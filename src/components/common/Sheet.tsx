@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   Animated,
@@ -46,13 +47,15 @@ export function Sheet({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal would cover a screen that opens above its own, as the reminder's Calendar does.
+  const isScreenFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const translateY = useAnimatedTarget(isVisible || isMotionReduced ? 0 : SLIDE_DISTANCE, {
     durationMs: durationsMs.navigation,
   });
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
