@@ -81,6 +81,8 @@ test('acceptance check 6: lengths of 3 mm and 10 mm give NOT SURE', async ({ pag
   await completeScan(page);
 
   await expect(getVerdict(page, 'NOT SURE')).toBeVisible();
+  // 3 mm is also below the minimum length, which alone gives NOT SURE.
+  await expect(page.getByText('The lengths don’t match')).toBeVisible();
 });
 
 test('acceptance check 10: a denied camera offers Settings, and the gallery works', async ({
