@@ -22,6 +22,13 @@ Object.assign(NativeModules.NativeAnimatedModule as object, {
   },
 });
 
+// DoubleTapGuard ends on a real timer, outside `act`. It cannot block a `fireEvent` press.
+const printError = console.error;
+console.error = (...values: unknown[]) => {
+  const isActWarning = String(values[0]).includes('not wrapped in act');
+  if (!isActWarning || values[1] !== 'DoubleTapGuard') printError(...values);
+};
+
 // The app can swallow the rejection of an unscripted request, so the test fails here too.
 afterEach(() => {
   expect({ unscriptedRequests: FakeApi.unscriptedRequests.splice(0) }).toEqual({
