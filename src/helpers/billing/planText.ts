@@ -1,4 +1,7 @@
-import { add, format, isSameYear, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { Plan, TrialPeriod } from '../../types/billing';
 import type { PlanId } from '../../types/entitlement';
 import { formatCount } from '../format/formatCount';
