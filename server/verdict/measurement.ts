@@ -8,8 +8,8 @@ const MAX_LENGTH = 1e6;
 /** The reference, as a length in the image and in reality. */
 type ImageScale = { spanPx: number; spanMm: number };
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
+function clampFraction(fraction: number): number {
+  return Math.min(Math.max(fraction, 0), 1);
 }
 
 export function roundLength(length: number): number {
@@ -38,9 +38,9 @@ export function computeLengthMm(lengthPx: number | null, scale: ImageScale | nul
 
 /** Clamps `box` to the image. Its corners may be in either order. */
 export function normalizeBox(box: PixelBox, { width, height }: Size): NormalizedBox {
-  const x1 = clamp(box.xMin / width, 0, 1);
-  const x2 = clamp(box.xMax / width, 0, 1);
-  const y1 = clamp(box.yMin / height, 0, 1);
-  const y2 = clamp(box.yMax / height, 0, 1);
+  const x1 = clampFraction(box.xMin / width);
+  const x2 = clampFraction(box.xMax / width);
+  const y1 = clampFraction(box.yMin / height);
+  const y2 = clampFraction(box.yMax / height);
   return { x: Math.min(x1, x2), y: Math.min(y1, y2), w: Math.abs(x2 - x1), h: Math.abs(y2 - y1) };
 }
