@@ -1,6 +1,7 @@
 import {
   MAX_LENGTH_MM,
   MIN_LENGTH_MM,
+  MIN_WING_COUNT,
   reasonCodeSchema,
   type FeatureSet,
   type ReasonCode,
@@ -9,7 +10,7 @@ import {
   type Verdict,
 } from '../../src/types/scan';
 import { getTipCode, TIP_TEXTS } from '../../src/types/tip';
-import { hasFeatureConflict, hasInsufficientFeatures, MIN_WING_COUNT } from './featureChecks';
+import { hasFeatureConflict, hasInsufficientFeatures } from './featureChecks';
 import { roundLength } from './measurement';
 
 const MAX_LENGTH_RATIO = 1.3;

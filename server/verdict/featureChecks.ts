@@ -1,7 +1,10 @@
 import { FEATURE_NAMES, FEATURE_TRAITS, type Trait } from '../../src/types/feature';
-import { MIN_EQUAL_WING_RATIO, type FeatureSet, type ScanMode } from '../../src/types/scan';
-
-export const MIN_WING_COUNT = 2;
+import {
+  MIN_EQUAL_WING_RATIO,
+  MIN_WING_COUNT,
+  type FeatureSet,
+  type ScanMode,
+} from '../../src/types/scan';
 
 /** Two or three equal wings can be ant forewings; a termite sheds four. */
 const CONCLUSIVE_EQUAL_WING_COUNT = 4;

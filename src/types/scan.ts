@@ -10,6 +10,9 @@ export const MAX_LENGTH_MM = 40;
 /** How long the server answers a repeated `requestId` without charging for it. */
 export const FREE_RETRY_MINUTES = 15;
 
+/** In wing mode, fewer wings give NOT_SURE. */
+export const MIN_WING_COUNT = 2;
+
 /** Wings count as equal when shortest / longest is at least this ratio. */
 export const MIN_EQUAL_WING_RATIO = 0.85;
 

@@ -1,6 +1,7 @@
 import {
   MAX_LENGTH_MM,
   MIN_LENGTH_MM,
+  MIN_WING_COUNT,
   type FeatureSet,
   type ReasonCode,
   type Scan,
@@ -23,7 +24,8 @@ const isTooSmall = ({ lengthMm }: FeatureSet): boolean =>
   lengthMm !== null && lengthMm < MIN_LENGTH_MM;
 const isTooLarge = ({ lengthMm }: FeatureSet): boolean =>
   lengthMm !== null && lengthMm > MAX_LENGTH_MM;
-const hasTooFewWings = ({ wingMeasurements }: FeatureSet): boolean => wingMeasurements.length < 2;
+const hasTooFewWings = ({ wingMeasurements }: FeatureSet): boolean =>
+  wingMeasurements.length < MIN_WING_COUNT;
 
 function describeEachModel(scan: Scan, describe: (reading: ModelReading) => string | null): string {
   return getModelReadings(scan)

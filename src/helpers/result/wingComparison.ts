@@ -1,4 +1,4 @@
-import { MIN_EQUAL_WING_RATIO, type WingMeasurement } from '../../types/scan';
+import { MIN_EQUAL_WING_RATIO, MIN_WING_COUNT, type WingMeasurement } from '../../types/scan';
 import { formatMillimeters } from '../format/formatLength';
 
 export type ComparedWing = WingMeasurement & {
@@ -31,7 +31,7 @@ export function compareWings(measurements: WingMeasurement[]): ComparedWing[] {
 
 /** States what the lengths show, without a verdict: other features may outweigh them. */
 export function summarizeWings(wings: ComparedWing[]): { finding: string; context: string } {
-  if (wings.length < 2) {
+  if (wings.length < MIN_WING_COUNT) {
     return { finding: 'Only one wing was found.', context: 'It takes two to compare sizes.' };
   }
   if (wings.some(({ ratio }) => ratio === 0)) {
