@@ -14,7 +14,7 @@ import { ZipForm } from './ZipForm';
 
 const DISC_WINDOW_FRACTION = 0.28;
 
-/** First use. The form is near the top, so that the keyboard does not cover it. */
+/** The calendar before a ZIP code is saved. */
 export function CalendarIntro(): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { checkTextLength } from '../../helpers/checklist/entryText';
 import { SIGN_GUIDES } from '../../helpers/checklist/signGuides';
 import { useEntryEditor } from '../../helpers/checklist/useEntryEditor';
-import { useFocusedInputScroll } from '../../helpers/checklist/useFocusedInputScroll';
 import { spacing } from '../../styles/tokens';
 import { MAX_LOCATION_LENGTH, MAX_NOTE_LENGTH } from '../../types/checklist';
 import { Button } from '../common/Button';
@@ -19,7 +18,6 @@ import { StatusField } from './StatusField';
 
 export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactElement {
   const { sign, entryId } = route.params;
-  const { scrollRef, formRef } = useFocusedInputScroll();
   const editor = useEntryEditor(sign, entryId);
   const { draft, updateDraft } = editor;
   const locationCheck = checkTextLength(draft.location, MAX_LOCATION_LENGTH);
@@ -27,7 +25,7 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
 
   return (
     <Screen
-      scrollRef={scrollRef}
+      contentStyle={styles.form}
       header={<ScreenHeader title={editor.isNewEntry ? 'New entry' : 'Edit entry'} />}
       footer={
         <>
@@ -47,32 +45,30 @@ export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactE
         </>
       }
     >
-      <View ref={formRef} style={styles.form}>
-        <EditorHeading sign={sign} />
-        <StatusField status={draft.status} onChange={(status) => updateDraft({ status })} />
-        <PhotoField
-          photos={draft.photos}
-          onChange={(photos) => updateDraft({ photos })}
-          {...editor.photoControls}
-        />
-        <TextField
-          label="Location"
-          placeholder={`e.g. ${SIGN_GUIDES[sign].exampleLocation}`}
-          returnKeyType="done"
-          value={draft.location}
-          onChangeText={(location) => updateDraft({ location })}
-          {...locationCheck}
-        />
-        <TextField
-          label="Note"
-          placeholder="How much is there? Since when? Any leaks nearby?"
-          multiline
-          value={draft.note}
-          onChangeText={(note) => updateDraft({ note })}
-          style={styles.note}
-          {...noteCheck}
-        />
-      </View>
+      <EditorHeading sign={sign} />
+      <StatusField status={draft.status} onChange={(status) => updateDraft({ status })} />
+      <PhotoField
+        photos={draft.photos}
+        onChange={(photos) => updateDraft({ photos })}
+        {...editor.photoControls}
+      />
+      <TextField
+        label="Location"
+        placeholder={`e.g. ${SIGN_GUIDES[sign].exampleLocation}`}
+        returnKeyType="done"
+        value={draft.location}
+        onChangeText={(location) => updateDraft({ location })}
+        {...locationCheck}
+      />
+      <TextField
+        label="Note"
+        placeholder="How much is there? Since when? Any leaks nearby?"
+        multiline
+        value={draft.note}
+        onChangeText={(note) => updateDraft({ note })}
+        style={styles.note}
+        {...noteCheck}
+      />
       <DiscardSheet
         isVisible={editor.isLeavePending}
         cancelLabel="Keep editing"

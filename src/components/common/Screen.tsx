@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useFocusedInputScroll } from '../../helpers/keyboard/useFocusedInputScroll';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
 import { ScreenFooter } from './ScreenFooter';
@@ -34,7 +35,6 @@ type Props = FrameProps & {
   /** Sets a pinned footer apart from a long page that scrolls behind it. */
   isFooterRaised?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
 };
 
 export function Screen({
@@ -42,12 +42,12 @@ export function Screen({
   footer,
   isFooterRaised = false,
   contentStyle,
-  scrollRef,
   children,
   ...frame
 }: Props): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const { scrollRef, contentRef } = useFocusedInputScroll();
   const isFooterPinned = Boolean(footer) && !isLargeText;
   return (
     <ScreenFrame {...frame}>
@@ -57,7 +57,9 @@ export function Screen({
         keyboardShouldPersistTaps="handled"
       >
         {hero}
-        <View style={[styles.content, contentStyle]}>{children}</View>
+        <View ref={contentRef} style={[styles.content, contentStyle]}>
+          {children}
+        </View>
         {!isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}
       </ScrollView>
       {isFooterPinned && (
