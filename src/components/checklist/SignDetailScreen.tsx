@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStores } from '../../helpers/app/appContext';
-import { SIGN_GUIDES } from '../../helpers/checklist/signGuides';
 import { getSignProgress } from '../../helpers/checklist/signProgress';
 import { useTheme } from '../../styles/theme';
 import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
@@ -18,6 +17,7 @@ import { DeleteEntrySheet } from './DeleteEntrySheet';
 import { EntryCard } from './EntryCard';
 import { EntryPhotoViewer } from './EntryPhotoViewer';
 import { SignActions } from './SignActions';
+import { SIGN_STATUS_BARS } from './signAppearance';
 import { SignDetailHeader } from './SignDetailHeader';
 import { SignOverview } from './SignOverview';
 
@@ -28,7 +28,7 @@ const INITIAL_ENTRY_COUNT = 3;
 
 export function SignDetailScreen({ route }: ScreenProps<'SignDetail'>): ReactElement {
   const { sign } = route.params;
-  const { isLargeText } = useTheme();
+  const { isDark, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const allEntries = useStore(useStores().checklist, (state) => state.entries);
   const progress = useMemo(() => getSignProgress(sign, allEntries), [sign, allEntries]);
@@ -39,8 +39,8 @@ export function SignDetailScreen({ route }: ScreenProps<'SignDetail'>): ReactEle
 
   return (
     <ScreenFrame
-      isStatusBarOverDark={!isScrolled}
-      header={<SignDetailHeader title={SIGN_GUIDES[sign].name} isOpaque={isScrolled} />}
+      isStatusBarOverDark={isScrolled ? isDark : SIGN_STATUS_BARS[sign].isDark}
+      header={<SignDetailHeader sign={sign} isOpaque={isScrolled} />}
     >
       <FlatList
         data={progress.entries}

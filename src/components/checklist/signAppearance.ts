@@ -19,6 +19,15 @@ export const SIGN_ILLUSTRATIONS: Record<Sign, ImageSourcePropType> = {
   shed_wings: shedWings,
 };
 
+/** Each color extends the top edge of the sign's illustration behind the status bar. */
+export const SIGN_STATUS_BARS: Record<Sign, { color: string; isDark: boolean }> = {
+  mud_tubes: { color: '#245661', isDark: true },
+  frass: { color: '#E7C890', isDark: false },
+  blistered_paint: { color: '#B0C9B7', isDark: false },
+  hollow_wood: { color: '#DBE9E5', isDark: false },
+  shed_wings: { color: '#DDB06C', isDark: false },
+};
+
 /** "Not found" is not green, because it does not mean that the house is free of termites. */
 export const STATUS_APPEARANCES: Record<SignStatus, { icon: LucideIcon; tone: Tone }> = {
   found: { icon: Flag, tone: 'danger' },

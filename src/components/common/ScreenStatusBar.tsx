@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useTheme } from '../../styles/theme';
 
-type Props = { isOverDarkContent?: boolean };
+type Props = {
+  /** Defaults to whether the theme is dark. */
+  isOverDarkContent?: boolean;
+};
 
-export function ScreenStatusBar({ isOverDarkContent = false }: Props): ReactElement | null {
+export function ScreenStatusBar({ isOverDarkContent }: Props): ReactElement | null {
   const { isDark } = useTheme();
   if (!useIsFocused()) return null;
-  return <StatusBar barStyle={isDark || isOverDarkContent ? 'light-content' : 'dark-content'} />;
+  return <StatusBar barStyle={(isOverDarkContent ?? isDark) ? 'light-content' : 'dark-content'} />;
 }
