@@ -98,7 +98,7 @@ test('Close from Save to history returns to the unsaved result', async ({ page, 
   await preview.openApp();
   await completeScan(page);
   await pressButton(page, 'Save to history');
-  await expect(page.getByText('Save this result, and every one after it.')).toBeVisible();
+  await expect(getHeading(page, 'Keep it with Premium')).toBeVisible();
 
   await pressButton(page, 'Close');
 

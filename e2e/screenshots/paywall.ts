@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { PreviewSettings } from '../../dev/preview/previewControls';
 import { DEFAULT_ENTITLEMENT, FREE_SCAN_LIMIT } from '../../src/types/entitlement';
+import { openHistory } from '../support/historySteps';
+import { pressButton } from '../support/pressButton';
 import type { PreviewDriver } from '../support/PreviewDriver';
+import { completeScan } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 type Context = { page: Page; preview: PreviewDriver };
@@ -28,6 +31,18 @@ async function startPurchase(context: Context, settings: Partial<PreviewSettings
 }
 
 captureState('paywall-offer', openPaywall);
+
+captureState('paywall-from-history', async ({ page, preview }) => {
+  await preview.openApp();
+  await openHistory(page);
+  await pressButton(page, 'See Premium plans');
+});
+
+captureState('paywall-from-save', async ({ page, preview }) => {
+  await preview.openApp();
+  await completeScan(page);
+  await pressButton(page, /^Save to history/);
+});
 
 captureState('paywall-no-trial', (context) => openPaywall(context, { isTrialEligible: false }));
 

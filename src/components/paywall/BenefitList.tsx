@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
@@ -12,11 +13,12 @@ const BENEFITS = [
 ];
 
 export function BenefitList(): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, detail }) => (
         <View key={title} accessible style={styles.row}>
-          <IconTile icon={icon} tone="accent" />
+          {!isLargeText && <IconTile icon={icon} tone="accent" />}
           <View style={styles.text}>
             <AppText variant="headline">{title}</AppText>
             <AppText variant="caption" color="textSecondary">

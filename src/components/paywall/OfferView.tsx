@@ -19,13 +19,16 @@ import { PurchaseAction } from './PurchaseAction';
 import { PurchaseNotice } from './PurchaseNotice';
 import { RestoreSheet } from './RestoreSheet';
 
-const SUBTITLES: Record<PaywallOrigin, string> = {
-  quota: `You’ve used your ${FREE_SCAN_LIMIT} free checks.`,
-  retake: 'Retake this photo, and as many as you need.',
-  upload: 'Check this photo, and every one after it.',
-  history: 'Keep every check, with its photo.',
-  save: 'Save this result, and every one after it.',
-  settings: 'Check as often as you need to.',
+const QUOTA_SUBTITLE = `You’ve used your ${FREE_SCAN_LIMIT} free checks.`;
+
+/** Each subtitle fits one line at a width of 320, so that both plans stay in view. */
+const HEADINGS: Record<PaywallOrigin, { title: string; subtitle: string }> = {
+  quota: { title: 'Swarmlens Premium', subtitle: QUOTA_SUBTITLE },
+  retake: { title: 'Retake with Premium', subtitle: QUOTA_SUBTITLE },
+  upload: { title: 'Check with Premium', subtitle: QUOTA_SUBTITLE },
+  history: { title: 'History with Premium', subtitle: 'Keep every check, with its photo.' },
+  save: { title: 'Keep it with Premium', subtitle: 'Save this result, and every one after it.' },
+  settings: { title: 'Swarmlens Premium', subtitle: 'Check as often as you need to.' },
 };
 
 type Props = { origin: PaywallOrigin; onPending: () => void; onClose: () => void };
@@ -48,8 +51,7 @@ export function OfferView({ origin, onPending, onClose }: Props): ReactElement {
 
   return (
     <PaywallLayout
-      title="Swarmlens Premium"
-      subtitle={SUBTITLES[origin]}
+      {...HEADINGS[origin]}
       onClose={onClose}
       headerAction={
         <RestoreButton

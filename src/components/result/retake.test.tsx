@@ -47,7 +47,7 @@ describe('Retake', () => {
 
     await pressControl('Retake photo');
 
-    expect(screen.getByText('Swarmlens Premium')).toBeOnTheScreen();
+    expect(screen.getByText('Retake with Premium')).toBeOnTheScreen();
   });
 
   test('keeps the result when that paywall is closed', async () => {
