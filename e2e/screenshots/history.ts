@@ -5,6 +5,8 @@ import { getScanRows, openHistory, seedScans, swipeLeft } from '../support/histo
 import type { PreviewDriver } from '../support/PreviewDriver';
 import { captureState } from './support/captureState';
 
+type Context = { page: Page; preview: PreviewDriver };
+
 const SCANS_BY_SAMPLE: Record<string, Partial<SavedScan>> = {
   'whole-termite.jpg': { createdAt: '2027-03-12T15:41:00Z', estLengthMm: 13 },
   'blurry-insect.jpg': {
@@ -33,11 +35,18 @@ async function seedSampleScans(preview: PreviewDriver): Promise<void> {
 }
 
 async function showHistory(
-  { page, preview }: { page: Page; preview: PreviewDriver },
+  { page, preview }: Context,
   options: Parameters<PreviewDriver['openApp']>[0],
 ): Promise<void> {
   await preview.openApp({ date: '2027-03-12T10:00', ...options });
   await openHistory(page);
+}
+
+function showFullHistory(context: Context): Promise<void> {
+  return showHistory(context, {
+    isPremium: true,
+    beforeLaunch: () => seedSampleScans(context.preview),
+  });
 }
 
 captureState('history-teaser', (context) => showHistory(context, {}));
@@ -48,11 +57,10 @@ captureState('history-lapsed', (context) =>
 
 captureState('history-empty', (context) => showHistory(context, { isPremium: true }));
 
+captureState('history-full', showFullHistory);
+
 captureState('history-swiped', async ({ page, preview }) => {
-  await showHistory(
-    { page, preview },
-    { isPremium: true, beforeLaunch: () => seedSampleScans(preview) },
-  );
+  await showFullHistory({ page, preview });
   await swipeLeft(page, getScanRows(page).nth(1));
 });
 

@@ -101,6 +101,13 @@ test('a lapse hides the scans and says that they are kept', async () => {
   expect(screen.queryByRole('button', SCAN_ROW)).not.toBeOnTheScreen();
 });
 
+test('a lapse shows no example verdicts', async () => {
+  await openHistory(createServices({ isPremium: false }));
+
+  await screen.findByRole('button', { name: 'See Premium plans' });
+  expect(screen.queryByText('TERMITE', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
 test('the scans return with Premium', async () => {
   const services = await openHistory(createServices({ isPremium: false }));
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -14,9 +13,9 @@ import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
 import { Illustration } from '../common/Illustration';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { PageTitle } from '../common/PageTitle';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -39,29 +38,34 @@ type Props = { hiddenScanCount: number };
 export function HistoryTeaser({ hiddenScanCount }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  return (
-    <Screen
-      header={<ScreenHeader title="History" />}
-      footer={
-        <Button
-          label="See Premium plans"
-          icon={Sparkles}
-          onPress={() => navigation.navigate('Paywall', { origin: 'history' })}
+  const header = <ScreenHeader title="History" />;
+  const footer = (
+    <Button
+      label="See Premium plans"
+      icon={Sparkles}
+      onPress={() => navigation.navigate('Paywall', { origin: 'history' })}
+    />
+  );
+
+  // A former subscriber could mistake the examples for their own verdicts.
+  if (hiddenScanCount > 0) {
+    return (
+      <Screen header={header} footer={footer}>
+        <EmptyState
+          illustration={actionInsect}
+          title={`${formatCount(hiddenScanCount, 'saved scan')} still on this phone`}
+          message="Nothing was deleted. Your history comes back with Premium."
         />
-      }
-    >
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={footer}>
       <PageTitle
         title="Keep every result"
         subtitle="History is part of Premium. Save each check with its photo and markings."
       />
-      {hiddenScanCount > 0 && (
-        <Notice
-          tone="accent"
-          icon={Lock}
-          title={`${formatCount(hiddenScanCount, 'saved scan')} still on this phone`}
-          message="Nothing was deleted. Your history comes back with Premium."
-        />
-      )}
       <View aria-hidden style={styles.examples}>
         <AppText variant="overline" color="onHeaderSecondary">
           Example
