@@ -27,6 +27,7 @@ import { ResultScreen } from './result/ResultScreen';
 import { SavedResultScreen } from './result/SavedResultScreen';
 import { ScaleScreen } from './scale/ScaleScreen';
 import { CreditsScreen } from './settings/CreditsScreen';
+import { LicenseScreen } from './settings/LicenseScreen';
 import { PrivacyScreen } from './settings/PrivacyScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
@@ -100,6 +101,7 @@ export function AppNavigator({ onStateChange }: Props): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

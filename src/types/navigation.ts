@@ -25,4 +25,5 @@ export type RouteParams = {
   Settings: undefined;
   Privacy: undefined;
   Credits: undefined;
+  License: { name: string; text: string };
 };

@@ -24,14 +24,14 @@ export function ClearDataRow(): ReactElement {
         icon={Trash}
         tone="danger"
         title="Clear all data"
-        description="Scans, checklist, photos and ZIP"
+        description="Saved scans, checklist and ZIP"
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isVisible={isConfirming}
         title="Clear all data?"
         message={
-          'This deletes your saved scans, checklist entries, photos, ZIP code, reminder and photo consent from this phone. It can’t be undone.\n\nYour count of free checks and Premium stay as they are.'
+          'This deletes the scans, checklist entries and photos saved in Swarmlens, and your ZIP code, reminder and photo consent. It can’t be undone.\n\nYour gallery isn’t touched. Your count of free checks and Premium stay as they are.'
         }
         confirmLabel="Delete everything"
         onConfirm={confirmClear}

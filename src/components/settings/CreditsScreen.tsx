@@ -1,9 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import licenses from '../../../assets/licenses.json';
 import { useOpenUrl } from '../../helpers/app/useOpenUrl';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -11,7 +9,7 @@ import { PageTitle } from '../common/PageTitle';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
-import { Sheet } from '../common/Sheet';
+import type { ScreenProps } from '../screenProps';
 
 type LicenseNotice = (typeof licenses.libraries)[number];
 
@@ -25,16 +23,8 @@ function getDisplayName({ name }: LicenseNotice): string {
   return name.replace('@', '').replace('/', ' / ');
 }
 
-export function CreditsScreen(): ReactElement {
+export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElement {
   const openUrl = useOpenUrl();
-  const [notice, setNotice] = useState<LicenseNotice | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function showNotice(selectedNotice: LicenseNotice): void {
-    setNotice(selectedNotice);
-    setIsSheetVisible(true);
-  }
-
   return (
     <Screen header={<ScreenHeader title="Credits" />}>
       <PageTitle title="With thanks" subtitle="Swarmlens is built on other people’s open work." />
@@ -42,7 +32,7 @@ export function CreditsScreen(): ReactElement {
         <RowGroup>
           <ListRow
             title="GeoNames"
-            description="ZIP code places, condensed for the calendar. CC BY 4.0."
+            description="ZIP code places under CC BY 4.0, condensed for the calendar."
             trailing={<Icon icon={ExternalLink} color="textSecondary" size={18} />}
             onPress={() => openUrl('https://www.geonames.org/')}
           />
@@ -60,22 +50,14 @@ export function CreditsScreen(): ReactElement {
                 key={item.name}
                 title={getDisplayName(item)}
                 description={item.license}
-                onPress={() => showNotice(item)}
+                onPress={() =>
+                  navigation.navigate('License', { name: getDisplayName(item), text: item.text })
+                }
               />
             ))}
           </RowGroup>
         </Section>
       ))}
-      <Sheet
-        isVisible={isSheetVisible}
-        title={notice ? getDisplayName(notice) : ''}
-        onClose={() => setIsSheetVisible(false)}
-        actions={<Button label="Done" onPress={() => setIsSheetVisible(false)} />}
-      >
-        <AppText variant="caption" color="textSecondary">
-          {notice?.text}
-        </AppText>
-      </Sheet>
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ const TOPICS = [
     title: 'On this phone only',
     points: [
       'Saved scans, checklist notes and their photos leave this phone only when you share them.',
-      'They’re left out of iCloud and Android backups, so export anything you want to keep before you change phones.',
+      'They’re left out of your phone’s backups, so export anything you want to keep before you change phones.',
     ],
   },
   {
