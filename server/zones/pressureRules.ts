@@ -42,5 +42,5 @@ export const PRESSURE_MEANINGS: Record<Pressure, string> = {
   slight_moderate:
     'Termites turn up in some neighborhoods here. Check your home once a year and keep wood off the soil.',
   none_slight:
-    'Termites are rare in your area, but they can arrive in furniture or lumber. Have any signs looked at.',
+    'Termites are rare in your area, but they can arrive in furniture or lumber. If you see signs, call an inspector.',
 };

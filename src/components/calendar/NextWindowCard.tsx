@@ -9,6 +9,7 @@ import { describeOutlook } from '../../helpers/calendar/calendarText';
 import { getSwarmOutlook } from '../../helpers/calendar/swarmWindows';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { useIsNarrowWindow } from '../../styles/useIsNarrowWindow';
 import type { SavedLocation } from '../../types/zone';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -28,6 +29,7 @@ function getCardText(
 export function NextWindowCard(): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation();
   const { location } = useStore(useStores().location);
   const now = useNow();
@@ -44,7 +46,7 @@ export function NextWindowCard(): ReactElement {
         </AppText>
         <AppText variant="headline">{title}</AppText>
       </View>
-      {location && !isLargeText ? (
+      {location && !isLargeText && !isNarrow ? (
         <SeasonChart windows={location.speciesWindows} now={now} />
       ) : (
         <Icon icon={ChevronRight} color="accentText" />

@@ -78,8 +78,12 @@ export function ZipForm({ submitLabel, onClose }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ fontScale }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   form: { gap: spacing.md },
-  input: { ...getTextStyle('button', fontScale), letterSpacing: 1 },
+  input: {
+    ...getTextStyle('button', fontScale),
+    letterSpacing: 1,
+    backgroundColor: colors.background,
+  },
   cancel: { marginVertical: -spacing.xs },
 }));

@@ -28,12 +28,12 @@ export function GuidanceHero(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   hero: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    paddingRight: isLargeText ? spacing.lg : spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.photo,
     backgroundColor: colors.header,

@@ -20,7 +20,7 @@ import { TopicList } from './TopicList';
 
 export function GuidanceScreen({ navigation }: ScreenProps<'Guidance'>): ReactElement {
   return (
-    <Screen header={<ScreenHeader title="Guidance" />} footer={<InspectorButton />}>
+    <Screen header={<ScreenHeader title="Guidance" />} footer={<InspectorButton />} isFooterRaised>
       <GuidanceHero />
       <Section title="Three things to do">
         <FirstSteps />

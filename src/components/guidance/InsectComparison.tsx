@@ -20,7 +20,7 @@ const INSECTS = [
       antennae: 'Straight antennae',
       waist: 'Broad waist',
       wings: 'Four equal wings',
-      wingShape: 'Fine veins, no spot',
+      wingShape: 'Fine veins, no\u00a0spot',
     },
   },
   {
@@ -31,7 +31,7 @@ const INSECTS = [
       antennae: 'Elbowed antennae',
       waist: 'Pinched waist',
       wings: 'Longer front wings',
-      wingShape: 'Bold veins, dark spot',
+      wingShape: 'Bold veins, dark\u00a0spot',
     },
   },
 ] as const;

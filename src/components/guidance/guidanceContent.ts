@@ -10,7 +10,7 @@ import SprayCan from 'lucide-react-native/icons/spray-can';
 export const FIRST_STEPS = [
   {
     title: 'Don’t spray',
-    text: 'Spray won’t reach the colony, and it hides the trail. Vacuum them up instead.',
+    text: 'Spray misses the colony and hides the trail. Vacuum them up instead.',
   },
   {
     title: 'Keep samples in a sealed bag',
@@ -18,7 +18,7 @@ export const FIRST_STEPS = [
   },
   {
     title: 'Call a licensed inspector',
-    text: 'Ask for a written report, and get three written quotes before any treatment.',
+    text: 'Ask for a written report, and get three quotes before any treatment.',
   },
 ];
 
