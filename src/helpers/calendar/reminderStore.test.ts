@@ -75,6 +75,15 @@ test('a location without windows cancels the notification', async () => {
   expect(getFireTimes(services)).toEqual([]);
 });
 
+test('a reminder that the system may still deliver is not replaced', async () => {
+  const { services, reminder } = await enableReminder();
+  services.clock.setDate(new Date(2027, 2, 25, 9, 10));
+
+  await reminder.reconcile();
+
+  expect(getFireTimes(services)).toEqual([MARCH_25]);
+});
+
 test('a fired reminder moves to the next year, across relaunches', async () => {
   const { services } = await enableReminder();
   services.clock.setDate(new Date(2027, 2, 26));

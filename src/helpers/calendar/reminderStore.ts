@@ -10,6 +10,9 @@ import type { LocationStore } from './locationStore';
 /** Scheduling under one ID replaces the previous notification, so there is never a second. */
 const NOTIFICATION_ID = 'swarm-reminder';
 
+/** Android may deliver an inexact alarm this long after its time. */
+const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
+
 const DEFAULT_RECORD: ReminderRecord = {
   isEnabled: false,
   scheduled: null,
@@ -40,6 +43,12 @@ function buildNotification({ speciesWindow, opensAt, fireAt }: NextReminder): Lo
   };
 }
 
+function isAwaitingDelivery({ scheduled }: ReminderRecord, now: Date): boolean {
+  if (!scheduled) return false;
+  const delayMs = now.getTime() - scheduled.fireAtMs;
+  return delayMs >= 0 && delayMs < MAX_DELIVERY_DELAY_MS;
+}
+
 export function createReminderStore(
   { clock, notifications, storage }: AppServices,
   locationStore: LocationStore,
@@ -60,6 +69,9 @@ export function createReminderStore(
     const { record } = store.getState();
     const isPermitted = record.isEnabled && (await notifications.permission.isGranted());
     const now = clock.now();
+    // Scheduling next year's reminder would replace the one that is about to arrive.
+    if (isPermitted && isAwaitingDelivery(record, now)) return null;
+
     const notifiedSeasonYear = getNotifiedSeasonYear(record, now);
     const windows = locationStore.getState().location?.speciesWindows ?? [];
     const reminder = isPermitted ? getNextReminder(windows, now, notifiedSeasonYear) : null;
