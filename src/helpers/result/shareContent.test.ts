@@ -6,7 +6,7 @@ test('the text has the verdict, date, reason, features and disclaimer', () => {
   const scan = buildRuleScan({}, { ...ANT_FEATURES, waist: 'unseen', lengthMm: 13 });
 
   expect(buildShareContent(scan, null).message).toBe(`Swarmlens result: NOT SURE
-Insect checked on January 10, 2027 at 12:00 PM
+Insect checked by two AI vision models on January 10, 2027 at 12:00 PM
 Model A said termite and Model B said ant.
 Estimated length: 12.5 mm (0.49 in), measured against a penny
 
@@ -25,6 +25,12 @@ Model B: Ant
 - Length: 13 mm (0.51 in)
 
 ${DISCLAIMER}`);
+});
+
+test('a FLYING ANT text does not imply a house free of termites', () => {
+  expect(buildShareContent(buildRuleScan(ANT_FEATURES), null).message).toContain(
+    'doesn’t rule out termites',
+  );
 });
 
 test('a failed model is listed without features', () => {

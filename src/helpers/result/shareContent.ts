@@ -40,7 +40,8 @@ export function buildShareContent(scan: Scan, photoUri: string | null): ShareCon
   const title = `Swarmlens result: ${VERDICT_LABELS[verdict]}`;
   const overview = [
     title,
-    `${MODE_LABELS[mode]} checked on ${formatScanDate(scan)}`,
+    `${MODE_LABELS[mode]} checked by two AI vision models on ${formatScanDate(scan)}`,
+    ...(verdict === 'FLYING_ANT' ? ['This doesn’t rule out termites elsewhere in the house.'] : []),
     ...reasonCodes.map((reasonCode) => describeReason(reasonCode, scan).explanation),
     ...(estLengthMm === null
       ? []
