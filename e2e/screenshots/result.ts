@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import sharp, { type Region } from 'sharp';
 import type { PreviewSettings } from '../../dev/preview/previewControls';
 import manifest from '../../dev/samples/manifest.json';
 import { buildSavedScan, buildScanItems } from '../../dev/testing/historyBuilders';
@@ -13,22 +14,23 @@ import type { SavedScan, ScanMode } from '../../src/types/scan';
 import { getScanRows, openHistory, seedScans } from '../support/historySteps';
 import { pressButton } from '../support/pressButton';
 import type { PreviewDriver } from '../support/PreviewDriver';
-import { completeScan } from '../support/scanSteps';
+import { completeScan, openCamera, pickPhoto, sendPhoto } from '../support/scanSteps';
 import { captureState } from './support/captureState';
 
 type Fixtures = { page: Page; preview: PreviewDriver };
 type Settings = Partial<PreviewSettings> & { isPremium?: boolean };
 
+const TERMITE_FILE = 'whole-termite.jpg';
+const TERMITE_ENTRY = manifest.find(({ file }) => file === TERMITE_FILE);
+const TERMITE_IMAGE: Buffer = readFileSync(path.join(__dirname, '../../dev/samples', TERMITE_FILE));
+
 /** The whole termite, with both models' observations changed. */
-function changeTermiteSample(changes: Partial<PhotoObservation>): Settings {
-  const file = 'whole-termite.jpg';
-  const entry = manifest.find((sample) => sample.file === file);
-  const image = readFileSync(path.join(__dirname, '../../dev/samples', file), 'base64');
+function changeTermiteSample(changes: Partial<PhotoObservation>, image = TERMITE_IMAGE): Settings {
   return {
     customSample: {
-      url: `data:image/jpeg;base64,${image}`,
-      observationA: { ...photoObservationSchema.parse(entry?.observationA), ...changes },
-      observationB: { ...photoObservationSchema.parse(entry?.observationB), ...changes },
+      url: `data:image/jpeg;base64,${image.toString('base64')}`,
+      observationA: { ...photoObservationSchema.parse(TERMITE_ENTRY?.observationA), ...changes },
+      observationB: { ...photoObservationSchema.parse(TERMITE_ENTRY?.observationB), ...changes },
     },
   };
 }
@@ -114,6 +116,36 @@ for (const [name, settings] of Object.entries(INSECT_STATES)) {
 for (const [name, settings] of Object.entries(WING_STATES)) {
   captureState(`result-wings-${name}`, (fixtures) => showResult(fixtures, settings, 'wings'));
 }
+
+/** The whole termite, cropped to `region` of its sample, without a reference. */
+async function cropTermiteSample(region: Region): Promise<Settings> {
+  const { left, top } = region;
+  const boxes = photoObservationSchema
+    .parse(TERMITE_ENTRY?.observationA)
+    .boxes.filter(({ label }) => label !== 'reference')
+    .map(({ label, xMin, yMin, xMax, yMax }) => ({
+      label,
+      xMin: xMin - left,
+      yMin: yMin - top,
+      xMax: xMax - left,
+      yMax: yMax - top,
+    }));
+  const image = await sharp(TERMITE_IMAGE).extract(region).toBuffer();
+  return changeTermiteSample({ ...NO_REFERENCE, boxes }, image);
+}
+
+// The photo cannot fill the frame without a label on the insect.
+captureState('result-insect-close-up', async (fixtures) =>
+  showResult(fixtures, await cropTermiteSample({ left: 90, top: 330, width: 420, height: 520 })),
+);
+
+captureState('result-longest-tip', async ({ page, preview }) => {
+  await preview.openApp(changeTermiteSample(NO_REFERENCE));
+  await openCamera(page, 'insect', 'Millimeter card');
+  await pickPhoto(page);
+  await sendPhoto(page);
+  await page.getByText('What each model saw').waitFor();
+});
 
 captureState('result-viewer', async (fixtures) => {
   await showResult(fixtures, {});

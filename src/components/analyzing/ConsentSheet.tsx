@@ -23,7 +23,7 @@ export function ConsentSheet({ isVisible, onAgree, onDecline }: Props): ReactEle
   return (
     <Sheet
       isVisible={isVisible}
-      title="Send photos to be read?"
+      title="Send your photo for a check?"
       onClose={onDecline}
       actions={
         <>

@@ -15,7 +15,7 @@ import { ScanStatusLayout, STATUS_BADGE_SIZE } from './ScanStatusLayout';
 
 const READING_TEXT = {
   title: 'Taking a close look',
-  detail: 'Two separate models are reading your photo. If they don’t agree, we’ll say so.',
+  detail: 'Two separate models are reading your photo. If\u00A0they don’t agree, we’ll say so.',
 };
 
 const CONSENT_TEXT = { title: 'Ready to send', detail: 'Your photo hasn’t left this phone.' };
@@ -49,12 +49,14 @@ export function ScanProgress({ request, isAwaitingConsent, onCancel }: Props): R
         <ListRow
           icon={Timer}
           title="Up to 30 seconds"
-          description={isPremium ? 'You can cancel at any time' : 'Only an answer uses a check'}
+          description={
+            isPremium ? 'You can cancel at any time.' : 'It counts only if you get a result.'
+          }
         />
         <ListRow
           icon={ShieldCheck}
           title="Sent without your name"
-          description="Our server deletes your photo once the answer is ready"
+          description="Our server deletes your photo once the answer is ready."
         />
       </RowGroup>
     </ScanStatusLayout>

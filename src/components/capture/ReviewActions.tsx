@@ -36,7 +36,7 @@ export function ReviewActions({ setup, state, onEvent, onUse }: Props): ReactEle
         </AppText>
         <Columns>
           <Button label="No" variant="secondary" onPress={() => sendAnswer(false)} />
-          <Button label="Yes" onPress={() => sendAnswer(true)} />
+          <Button label="Yes" variant="accent" onPress={() => sendAnswer(true)} />
         </Columns>
       </>
     );

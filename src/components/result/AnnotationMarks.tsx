@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ImageStyle } from 'react-native';
 import { getDistance } from '../../helpers/geometry/rectMath';
 import type { Annotation } from '../../helpers/result/annotations';
 import {
@@ -20,7 +20,7 @@ const LINE_WIDTH = 2;
 const HALO_WIDTH = 1;
 const STROKE_WIDTH = LINE_WIDTH + 2 * HALO_WIDTH;
 
-export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
+export function getRectStyle({ x, y, width, height }: Rect): ImageStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }
 

@@ -1,17 +1,25 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { buildRect, getBoundingRect, padRect } from '../../helpers/geometry/rectMath';
 import { computeEvidenceLayout } from '../../helpers/result/evidenceLayout';
 import type { ModelName } from '../../helpers/result/modelReadings';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radii, SCREEN_MARGIN } from '../../styles/tokens';
+import type { Rect, Size } from '../../types/geometry';
 import type { Scan } from '../../types/scan';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { AnnotationLayer } from './AnnotationLayer';
 import { getRectStyle, LABEL_MAX_FONT_SCALE } from './AnnotationMarks';
 
-const BACKDROP_BLUR_RADIUS = 24;
+const BACKDROP_BLUR_RADIUS = 16;
+
+/** The photo stretched over the frame, so that the colors on both sides of its edge match. */
+function getBackdropRect(imageRect: Rect, frame: Size): Rect {
+  const paddedFrame = padRect(buildRect(frame), 2 * BACKDROP_BLUR_RADIUS);
+  return getBoundingRect([imageRect, paddedFrame]) ?? paddedFrame;
+}
 
 type Props = {
   scan: Scan;
@@ -26,7 +34,7 @@ export function EvidencePhoto({ scan, uri, modelName, onPress, onError }: Props)
   const styles = useStyles();
   const frameWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const labelScale = Math.min(useTheme().fontScale, LABEL_MAX_FONT_SCALE);
-  const { frame, imageRect, layers, zoomIconRect } = useMemo(
+  const { frame, imageRect, isImageInset, layers, zoomIconRect } = useMemo(
     () => computeEvidenceLayout(scan, frameWidth, labelScale),
     [scan, frameWidth, labelScale],
   );
@@ -36,9 +44,16 @@ export function EvidencePhoto({ scan, uri, modelName, onPress, onError }: Props)
       onPress={onPress}
       style={[styles.frame, { height: frame.height }]}
     >
-      {/* Shows where the photo cannot fill the frame without a label on the subject. */}
-      <Image source={{ uri }} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
-      <View style={getRectStyle(imageRect)}>
+      {/* Hides a narrow strip beside the photo. In a wide one, the blur would look like a smudge. */}
+      {!isImageInset && (
+        <Image
+          source={{ uri }}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          resizeMode="stretch"
+          style={getRectStyle(getBackdropRect(imageRect, frame))}
+        />
+      )}
+      <View style={[getRectStyle(imageRect), isImageInset && styles.insetImage]}>
         <Image
           testID="evidence-photo"
           source={{ uri }}
@@ -65,7 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+  insetImage: { borderRadius: radii.thumbnail, overflow: 'hidden' },
   zoomIcon: {
     alignItems: 'center',
     justifyContent: 'center',

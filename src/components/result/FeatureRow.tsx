@@ -47,6 +47,7 @@ export function FeatureRow({ feature, columns, isVerdictDefinite }: Props): Reac
   return (
     <TableRow
       title={title}
+      hasFilledCells
       accessibilityLabel={[title, ...columns.map((column) => describeCell(column, feature))].join(
         '. ',
       )}
@@ -79,7 +80,7 @@ export function FeatureRow({ feature, columns, isVerdictDefinite }: Props): Reac
 const styles = StyleSheet.create({
   glyphTile: {
     width: GLYPH_COLUMN_WIDTH,
-    height: 46,
+    height: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,

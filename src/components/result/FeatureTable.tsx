@@ -6,53 +6,57 @@ import { getModelColumns, type ModelColumn } from '../../helpers/result/modelRea
 import { spacing } from '../../styles/tokens';
 import type { FeatureSet, Scan } from '../../types/scan';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { RowGroup } from '../common/Card';
 import { Section } from '../common/Section';
+import { VERDICT_APPEARANCES } from '../common/verdictAppearance';
 import { FeatureRow, NO_ANSWER_LABEL } from './FeatureRow';
 import { GLYPH_COLUMN_WIDTH, TableRow } from './TableRow';
 import { TRAIT_APPEARANCES, TraitMark } from './TraitMark';
 
-type CellText = { value: string; detail?: string; isMuted?: boolean };
-
-function getLengthText({ lengthMm }: FeatureSet): CellText {
-  if (lengthMm === null) return { value: 'Not measured', isMuted: true };
-  return { value: formatMillimeters(lengthMm), detail: formatInches(lengthMm) };
-}
-
-function getCallText({ call }: FeatureSet): CellText {
-  return { value: CALL_LABELS[call] };
-}
-
-type TextRowProps = {
+type ValueRowProps = {
   title: string;
   columns: ModelColumn[];
-  getText: (features: FeatureSet) => CellText;
+  getValue: (features: FeatureSet) => string;
+  renderValue: (value: string, features: FeatureSet) => ReactElement;
 };
 
-function TextRow({ title, columns, getText }: TextRowProps): ReactElement {
-  const cells = columns.map(({ name, features }): CellText & { name: string } => ({
-    name,
-    ...(features ? getText(features) : { value: NO_ANSWER_LABEL, isMuted: true }),
-  }));
+function MutedText({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="footnote" color="textSecondary" isCentered>
+      {text}
+    </AppText>
+  );
+}
+
+function ValueRow({ title, columns, getValue, renderValue }: ValueRowProps): ReactElement {
+  const descriptions = columns.map(
+    ({ name, features }) => `${name}: ${features ? getValue(features) : NO_ANSWER_LABEL}`,
+  );
   return (
     <TableRow
       title={title}
-      accessibilityLabel={[title, ...cells.map(({ name, value }) => `${name}: ${value}`)].join(
-        '. ',
+      accessibilityLabel={[title, ...descriptions].join('. ')}
+      cells={columns.map(({ features }) =>
+        features ? renderValue(getValue(features), features) : <MutedText text={NO_ANSWER_LABEL} />,
       )}
-      cells={cells.map(({ value, detail, isMuted }) => (
-        <>
-          <AppText variant="label" color={isMuted ? 'textSecondary' : 'textPrimary'} isCentered>
-            {value}
-          </AppText>
-          {detail !== undefined && (
-            <AppText variant="footnote" color="textSecondary" isCentered>
-              {detail}
-            </AppText>
-          )}
-        </>
-      ))}
     />
+  );
+}
+
+function getLengthText({ lengthMm }: FeatureSet): string {
+  return lengthMm === null ? 'Not measured' : formatMillimeters(lengthMm);
+}
+
+function renderLength(text: string, { lengthMm }: FeatureSet): ReactElement {
+  if (lengthMm === null) return <MutedText text={text} />;
+  return (
+    <>
+      <AppText variant="label" isCentered>
+        {text}
+      </AppText>
+      <MutedText text={formatInches(lengthMm)} />
+    </>
   );
 }
 
@@ -67,9 +71,7 @@ function HeaderRow({ columns }: { columns: ModelColumn[] }): ReactElement {
         </View>
       ))}
       cells={columns.map(({ name }) => (
-        <AppText variant="footnote" color="textSecondary">
-          {name}
-        </AppText>
+        <AppText variant="label">{name}</AppText>
       ))}
     />
   );
@@ -92,6 +94,9 @@ function Legend(): ReactElement {
 
 export function FeatureTable({ scan }: { scan: Scan }): ReactElement {
   const columns = getModelColumns(scan);
+  const isVerdictDefinite = scan.verdict !== 'NOT_SURE';
+  // Beside NOT SURE, a colored answer would read as a verdict.
+  const answerTone = isVerdictDefinite ? VERDICT_APPEARANCES[scan.verdict].tone : 'neutral';
   return (
     <Section title="What each model saw">
       <RowGroup>
@@ -101,11 +106,21 @@ export function FeatureTable({ scan }: { scan: Scan }): ReactElement {
             key={feature}
             feature={feature}
             columns={columns}
-            isVerdictDefinite={scan.verdict !== 'NOT_SURE'}
+            isVerdictDefinite={isVerdictDefinite}
           />
         ))}
-        <TextRow title="Length" columns={columns} getText={getLengthText} />
-        <TextRow title="Answer" columns={columns} getText={getCallText} />
+        <ValueRow
+          title="Length"
+          columns={columns}
+          getValue={getLengthText}
+          renderValue={renderLength}
+        />
+        <ValueRow
+          title="Answer"
+          columns={columns}
+          getValue={({ call }) => CALL_LABELS[call]}
+          renderValue={(label) => <Badge label={label} tone={answerTone} style={styles.answer} />}
+        />
         <Legend />
       </RowGroup>
     </Section>
@@ -113,12 +128,8 @@ export function FeatureTable({ scan }: { scan: Scan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // "Termite" is slightly wider than its column.
-  glyphHeader: {
-    width: GLYPH_COLUMN_WIDTH + 2 * spacing.xs,
-    marginHorizontal: -spacing.xs,
-    alignItems: 'center',
-  },
+  glyphHeader: { width: GLYPH_COLUMN_WIDTH, alignItems: 'center' },
+  answer: { minWidth: 64, justifyContent: 'center', paddingHorizontal: 6 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

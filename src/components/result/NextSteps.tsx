@@ -26,14 +26,14 @@ const KEEP_SAMPLES: ListRowContent = {
 
 const STEPS: Record<Verdict, ListRowContent[]> = {
   TERMITE: [
+    AVOID_SPRAYING,
+    KEEP_SAMPLES,
     {
       icon: Lightbulb,
-      title: 'A few, or many?',
+      title: 'Note how many you saw',
       description:
         'A few near a light or a door may have flown in from outside. Many indoors almost always means a colony in or under the house.',
     },
-    AVOID_SPRAYING,
-    KEEP_SAMPLES,
     {
       icon: KeyRound,
       title: 'Renting? Tell your landlord',
@@ -53,7 +53,7 @@ const STEPS: Record<Verdict, ListRowContent[]> = {
       description: 'The result covers only what’s in this photo, not your house.',
     },
   ],
-  NOT_SURE: [KEEP_SAMPLES, AVOID_SPRAYING],
+  NOT_SURE: [AVOID_SPRAYING, KEEP_SAMPLES],
 };
 
 export function NextSteps({ verdict }: { verdict: Verdict }): ReactElement {

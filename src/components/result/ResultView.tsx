@@ -8,6 +8,7 @@ import { buildShareContent, formatScanDate } from '../../helpers/result/shareCon
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
+import { useIsShortWindow } from '../../styles/useIsShortWindow';
 import type { Scan } from '../../types/scan';
 import { Footnote } from '../common/Footnote';
 import { IconButton } from '../common/IconButton';
@@ -43,6 +44,7 @@ export function ResultView({
   const { sharing } = useServices();
   const { toast } = useStores();
   const isNarrow = useIsNarrowForText();
+  const isShort = useIsShortWindow();
   const [modelName, setModelName] = useState<ModelName>('Model A');
   const [isPhotoMissing, setIsPhotoMissing] = useState(false);
 
@@ -52,6 +54,11 @@ export function ResultView({
   const reading = readings.find(({ name }) => name === modelName) ?? readings[0];
   const needsInspector = verdict !== 'FLYING_ANT';
   const areActionsPinned = !needsInspector && !isNarrow;
+  // In a short window, a pinned button would cover the tip's Retake button.
+  const isInspectorPinned = verdict === 'TERMITE' || !isShort;
+  const inspectorButton = needsInspector && (
+    <InspectorButton variant={verdict === 'TERMITE' ? 'primary' : 'secondary'} />
+  );
 
   function shareResult(): void {
     sharing
@@ -71,13 +78,7 @@ export function ResultView({
         </View>
       }
       hero={<VerdictHero scan={scan} dateText={isFromHistory ? formatScanDate(scan) : undefined} />}
-      footer={
-        needsInspector ? (
-          <InspectorButton variant={verdict === 'TERMITE' ? 'primary' : 'secondary'} />
-        ) : (
-          areActionsPinned && actions
-        )
-      }
+      footer={areActionsPinned ? actions : isInspectorPinned && inspectorButton}
       isFooterRaised
       contentStyle={styles.content}
     >
@@ -96,6 +97,7 @@ export function ResultView({
       <FeatureTable scan={scan} />
       <NextSteps verdict={verdict} />
       <Footnote text={DISCLAIMER} />
+      {!isInspectorPinned && inspectorButton}
       {!areActionsPinned && actions}
     </Screen>
   );

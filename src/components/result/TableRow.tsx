@@ -1,29 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
-import { useIsNarrowForText } from '../../styles/useIsNarrowForText';
+import { View } from 'react-native';
+import { createThemedStyles, useTheme } from '../../styles/theme';
+import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 
-export const GLYPH_COLUMN_WIDTH = 40;
-const MODEL_COLUMN_WIDTH = 80;
+export const GLYPH_COLUMN_WIDTH = 46;
 
 type Props = {
   title?: string;
-  /** The termite and ant columns. Large text drops them to leave room for the words. */
+  /** The termite and ant drawings, below the title. Large text drops them to leave room for words. */
   glyphs?: ReactNode;
   /** One per model. */
   cells: ReactNode[];
+  hasFilledCells?: boolean;
   /** Makes a screen reader speak the row as one sentence. */
   accessibilityLabel?: string;
 };
 
-/** A row of the feature table. In a narrow window the title has a line of its own. */
-export function TableRow({ title, glyphs, cells, accessibilityLabel }: Props): ReactElement {
+/** A row of the feature table. With large text, the title has a line of its own. */
+export function TableRow({
+  title,
+  glyphs,
+  cells,
+  hasFilledCells = false,
+  accessibilityLabel,
+}: Props): ReactElement {
+  const styles = useStyles();
   const { isLargeText } = useTheme();
-  const isStacked = useIsNarrowForText() || isLargeText;
-  const isTitleAbove = isStacked && (isLargeText || Boolean(glyphs));
-  const titleText = title !== undefined && <AppText variant="headline">{title}</AppText>;
   return (
     <View
       accessible
@@ -32,16 +35,13 @@ export function TableRow({ title, glyphs, cells, accessibilityLabel }: Props): R
       aria-hidden={accessibilityLabel === undefined}
       style={styles.row}
     >
-      {isTitleAbove && titleText}
-      <View style={styles.columns}>
-        {!isLargeText && (
-          <View style={[styles.leading, isStacked ? styles.stackedLeading : styles.flexible]}>
-            {!isTitleAbove && <View style={styles.flexible}>{titleText}</View>}
-            {glyphs}
-          </View>
-        )}
+      <View style={styles.leading}>
+        {title !== undefined && <AppText variant="headline">{title}</AppText>}
+        {glyphs && !isLargeText && <View style={styles.glyphs}>{glyphs}</View>}
+      </View>
+      <View style={styles.cells}>
         {cells.map((cell, index) => (
-          <View key={index} style={[styles.cell, isStacked ? styles.flexible : styles.fixedCell]}>
+          <View key={index} style={[styles.cell, hasFilledCells && styles.filledCell]}>
             {cell}
           </View>
         ))}
@@ -50,12 +50,28 @@ export function TableRow({ title, glyphs, cells, accessibilityLabel }: Props): R
   );
 }
 
-const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingLeft: 14, paddingRight: 6, paddingVertical: 10 },
-  columns: { flexDirection: 'row', alignItems: 'center' },
-  leading: { flexDirection: 'row', alignItems: 'center' },
-  stackedLeading: { width: 2 * GLYPH_COLUMN_WIDTH },
-  flexible: { flex: 1 },
-  cell: { alignItems: 'center' },
-  fixedCell: { width: MODEL_COLUMN_WIDTH },
-});
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    columnGap: spacing.xs,
+    paddingLeft: isLargeText ? 10 : 14,
+    paddingRight: 10,
+    paddingVertical: 10,
+  },
+  leading: {
+    width: isLargeText ? '100%' : '34%',
+    minWidth: 2 * GLYPH_COLUMN_WIDTH,
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  glyphs: { flexDirection: 'row' },
+  cells: { flex: isLargeText ? undefined : 1, flexDirection: 'row', gap: 6 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  filledCell: {
+    marginTop: isLargeText ? spacing.xs : 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatInches } from '../../helpers/format/formatLength';
 import type { ModelReading } from '../../helpers/result/modelReadings';
 import {
   compareWings,
@@ -16,7 +15,7 @@ import { Section } from '../common/Section';
 function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { name, ratio, isShort, lengthMm, lengthText } = wing;
+  const { name, ratio, isShort, lengthText } = wing;
   const bar = (
     <View style={styles.track}>
       <View style={[styles.bar, isShort && styles.shortBar, { width: `${ratio * 100}%` }]} />
@@ -31,9 +30,6 @@ function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
         {!isLargeText && bar}
         <AppText variant="label" style={styles.length}>
           {lengthText}
-          <AppText variant="footnote" color="textSecondary">
-            {lengthMm === null ? ' of longest' : `  ${formatInches(lengthMm)}`}
-          </AppText>
         </AppText>
       </View>
       {isLargeText && bar}
@@ -45,12 +41,15 @@ function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
 export function WingLengths({ reading }: { reading: ModelReading }): ReactElement {
   const styles = useStyles();
   const wings = compareWings(reading.features.wingMeasurements);
+  const hasScale = wings.every(({ lengthMm }) => lengthMm !== null);
   const { finding, context } = summarizeWings(wings);
   return (
     <Section title="Wing lengths">
       <Card style={styles.card}>
         <AppText variant="overline" color="textSecondary">
-          Measured by {reading.name}
+          {hasScale
+            ? `Measured by ${reading.name}`
+            : `${reading.name}, as a percent of the longest`}
         </AppText>
         {wings.map((wing) => (
           <WingBar key={wing.name} wing={wing} />
@@ -63,16 +62,18 @@ export function WingLengths({ reading }: { reading: ModelReading }): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   card: { gap: spacing.md },
   wing: { gap: spacing.xs },
   row: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'flex-start' : 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   name: { minWidth: 50 * fontScale },
-  length: { minWidth: 96 * fontScale, textAlign: isLargeText ? 'left' : 'right' },
+  length: { minWidth: 56 * fontScale, textAlign: 'right' },
   track: {
     flexGrow: 1,
     height: 14,

@@ -46,6 +46,12 @@ test('zooms in, and fills the frame, when the subject is a part of the photo', (
   expect(getArea(intersectRects(imageRect, buildRect(frame)))).toBeCloseTo(getArea(frame));
 });
 
+test('insets a photo that the subject fills, to leave room for the labels', () => {
+  const scan = buildRuleScan({ boxes: [{ label: 'wings', x: 0, y: 0, w: 1, h: 1 }] });
+
+  expect(computeEvidenceLayout(scan, FRAME_WIDTH).isImageInset).toBe(true);
+});
+
 test('shows the whole photo without labels when there is no box', () => {
   const scan = buildRuleScan({ boxes: [] });
 

@@ -24,10 +24,15 @@ const ZOOM_ICON_SIZE = 28;
 /** A later crop candidate must beat an earlier one by this factor, so near ties are stable. */
 const MIN_SCORE_GAIN = 1.02;
 
+/** The fraction of the frame below which the image counts as inset. */
+const MIN_FILLING_COVERAGE = 0.9;
+
 export type EvidenceLayout = {
   frame: Size;
   /** The whole image in the frame's coordinates. The frame clips it. */
   imageRect: Rect;
+  /** True when the image leaves more of the frame empty than a narrow strip. */
+  isImageInset: boolean;
   /** One per model that answered. They share the crop, so a switch moves only the marks. */
   layers: { name: ModelName; annotations: PlacedAnnotation[] }[];
   /** A corner that is free in every layer, if there is one. */
@@ -133,6 +138,7 @@ export function computeEvidenceLayout(
   return {
     frame,
     imageRect,
+    isImageInset: getCoverage(imageRect, frame) < MIN_FILLING_COVERAGE,
     layers: placedLayers,
     zoomIconRect: findFreeCorner(frame, allAnnotations),
   };

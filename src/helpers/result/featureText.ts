@@ -52,7 +52,8 @@ export function describeLength(
     };
   }
   return {
-    title: `About ${formatMillimeters(lengthMm)}`,
+    // With large text, the line breaks before the number instead of before its unit.
+    title: `About ${formatMillimeters(lengthMm).replace(' ', '\u00A0')}`,
     caption: `${formatInches(lengthMm)}, ${describeMeasuredSpan(mode, features)}`,
   };
 }

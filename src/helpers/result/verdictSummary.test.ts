@@ -19,3 +19,9 @@ test('NOT SURE admits that both calls were the same', () => {
   expect(headline).toBe('The lengths don’t match');
   expect(message).toContain('Both models leaned toward termite, but we never guess.');
 });
+
+test('NOT SURE names no lean when the subject may be another insect', () => {
+  const { message } = summarizeVerdict(buildRuleScan({ subjectType: 'other_insect' }, {}));
+
+  expect(message).not.toContain('leaned');
+});

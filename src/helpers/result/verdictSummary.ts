@@ -17,9 +17,11 @@ const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, stri
 };
 
 /** Explains a NOT SURE beside a table in which both answers are the same. */
-function getClosingSentence({ featuresA, featuresB }: Scan): string {
+function getClosingSentence({ featuresA, featuresB, reasonCodes }: Scan): string {
   const call = featuresA?.call;
-  return call && call !== 'unsure' && call === featuresB?.call
+  const isCallShared = call && call !== 'unsure' && call === featuresB?.call;
+  // A lean would contradict "It may be something else".
+  return isCallShared && !reasonCodes.includes('unsupported_subject')
     ? `Both models leaned toward ${call}, but we never guess.`
     : 'We\u00A0never\u00A0guess.';
 }
@@ -36,6 +38,6 @@ export function summarizeVerdict(scan: Scan): VerdictSummary {
   }
   return {
     headline: `${reasonCodes.length} things got in the way`,
-    message: `Follow the advice below to cover them all in one new photo. ${getClosingSentence(scan)}`,
+    message: `Here’s what to change in your next photo. ${getClosingSentence(scan)}`,
   };
 }

@@ -44,7 +44,7 @@ export function summarizeWings(wings: ComparedWing[]): { finding: string; contex
   if (shortest.isShort) {
     return {
       finding: `${shortest.name} is ${formatPercent(1 - shortest.ratio)} shorter than the longest.`,
-      context: 'In whole wings, that points to an ant: big front wings, small hind wings.',
+      context: 'Ants have big front wings and small hind wings. A torn wing doesn’t count.',
     };
   }
   return {
