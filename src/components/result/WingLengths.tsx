@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatInches } from '../../helpers/format/formatLength';
 import type { ModelReading } from '../../helpers/result/modelReadings';
 import {
   compareWings,
@@ -15,7 +16,7 @@ import { Section } from '../common/Section';
 function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { name, ratio, isShort, lengthText } = wing;
+  const { name, ratio, isShort, lengthMm, lengthText } = wing;
   const bar = (
     <View style={styles.track}>
       <View style={[styles.bar, isShort && styles.shortBar, { width: `${ratio * 100}%` }]} />
@@ -30,6 +31,12 @@ function WingBar({ wing }: { wing: ComparedWing }): ReactElement {
         {!isLargeText && bar}
         <AppText variant="label" style={styles.length}>
           {lengthText}
+          {lengthMm !== null && (
+            <AppText
+              variant="footnote"
+              color="textSecondary"
+            >{`  ${formatInches(lengthMm)}`}</AppText>
+          )}
         </AppText>
       </View>
       {isLargeText && bar}
@@ -62,7 +69,7 @@ export function WingLengths({ reading }: { reading: ModelReading }): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
   card: { gap: spacing.md },
   wing: { gap: spacing.xs },
   row: {
@@ -73,7 +80,7 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     columnGap: spacing.sm,
   },
   name: { minWidth: 50 * fontScale },
-  length: { minWidth: 56 * fontScale, textAlign: 'right' },
+  length: isLargeText ? {} : { minWidth: 100 * fontScale, textAlign: 'right' },
   track: {
     flexGrow: 1,
     height: 14,

@@ -16,13 +16,12 @@ const AGREEMENT_MESSAGES: Record<'TERMITE' | 'FLYING_ANT', Record<ScanMode, stri
   },
 };
 
-/** Explains a NOT SURE beside a table in which both answers are the same. */
-function getClosingSentence({ featuresA, featuresB, reasonCodes }: Scan): string {
+/** Explains a NOT SURE above a table with two equal answers, without hinting at a verdict. */
+function getClosingSentence({ featuresA, featuresB }: Scan): string {
   const call = featuresA?.call;
-  const isCallShared = call && call !== 'unsure' && call === featuresB?.call;
-  // A lean would contradict "It may be something else".
-  return isCallShared && !reasonCodes.includes('unsupported_subject')
-    ? `Both models leaned toward ${call}, but we never guess.`
+  const isCallShared = call !== 'unsure' && call === featuresB?.call;
+  return isCallShared
+    ? 'Matching answers aren’t enough on their own.'
     : 'We\u00A0never\u00A0guess.';
 }
 
