@@ -74,3 +74,22 @@ captureState('history-damaged', (context) =>
       }),
   }),
 );
+
+for (const readOutcome of ['loading', 'failed']) {
+  captureState(`history-${readOutcome}`, async ({ page, preview }) => {
+    // Makes each IndexedDB read of a scan record stall or throw.
+    await page.addInitScript((outcome) => {
+      // eslint-disable-next-line @typescript-eslint/unbound-method -- called with `this` below
+      const readItem = IDBObjectStore.prototype.get;
+      IDBObjectStore.prototype.get = function (key) {
+        if (typeof key !== 'string' || !key.startsWith('scan:')) return readItem.call(this, key);
+        if (outcome === 'failed') throw new Error(`cannot read ${key}`);
+        return {} as IDBRequest;
+      };
+    }, readOutcome);
+    await showHistory(
+      { page, preview },
+      { isPremium: true, beforeLaunch: () => seedSampleScans(preview) },
+    );
+  });
+}

@@ -44,6 +44,15 @@ captureState('paywall-from-save', async ({ page, preview }) => {
   await pressButton(page, /^Save to history/);
 });
 
+captureState('paywall-from-retake', async ({ page, preview }) => {
+  await preview.openApp({ modelBCall: 'ant' });
+  for (let index = 0; index < FREE_SCAN_LIMIT; index += 1) {
+    if (index > 0) await pressButton(page, 'Done');
+    await completeScan(page);
+  }
+  await pressButton(page, 'Retake photo');
+});
+
 captureState('paywall-no-trial', (context) => openPaywall(context, { isTrialEligible: false }));
 
 captureState('paywall-loading', (context) => openPaywall(context, STALLED_STORE));
