@@ -103,7 +103,8 @@ test('scrolling reaches the last of 200 entries', async ({ page, preview }) => {
     beforeLaunch: () => preview.seedStorageItems(buildEntryStorageItems(entries)),
   });
   await openSign(page, 'Mud tubes');
-  await page.getByText('Where to look').hover();
+  // The center of the screen is over the list at every scroll offset.
+  await page.mouse.move(195, 422);
 
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
