@@ -1,8 +1,5 @@
-import { act, configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { configure } from '@testing-library/react-native';
 import { FakeApi } from '../fakes/FakeApi';
-
-const FRAME_DURATION_MS = 16;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -14,19 +11,11 @@ console.warn = (...values: unknown[]) => {
   }
 };
 
-// The preset ends each native animation on a timer outside `act`, so every screen transition
-// would log a warning.
-Object.assign(NativeModules.NativeAnimatedModule as object, {
-  startAnimatingNode(_id: number, _tag: number, _config: object, onEnd: (result: object) => void) {
-    setTimeout(() => void act(() => onEnd({ finished: true })), FRAME_DURATION_MS);
-  },
-});
-
-// DoubleTapGuard ends on a real timer, outside `act`. It cannot block a `fireEvent` press.
+// Screen transitions, list batches and DoubleTapGuard end on real timers, outside `act`. Calling
+// `act` from such a timer is no remedy: it ends the flush of a test's own `act` early.
 const printError = console.error;
 console.error = (...values: unknown[]) => {
-  const isActWarning = String(values[0]).includes('not wrapped in act');
-  if (!isActWarning || values[1] !== 'DoubleTapGuard') printError(...values);
+  if (!String(values[0]).includes('not wrapped in act')) printError(...values);
 };
 
 // The app can swallow the rejection of an unscripted request, so the test fails here too.
